@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+import { useColorScheme } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS } from '../constants/theme';
+
+const LIGHT_THEME = { isDark: false, colors: LIGHT_COLORS };
+const DARK_THEME = { isDark: true, colors: DARK_COLORS };
+
+const ThemeContext = createContext(LIGHT_THEME);
+
+/** Provides the theme of `scheme`, which defaults to the phone's. */
+export default function ThemeProvider({ scheme, children }) {
+  const systemScheme = useColorScheme();
+  const theme = (scheme ?? systemScheme) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme() {
+  return useContext(ThemeContext);
+}
