@@ -1,0 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+
+export const idGenerator = {
+  createUuid() {
+    return randomUUID();
+  },
+};
