@@ -1,0 +1,8 @@
+import Encoding from 'encoding-japanese';
+import { assertByteCount } from './importLimits';
+
+/** Decodes UTF-8, UTF-16 or Shift_JIS `bytes`. Throws `file_too_large` before reading any. */
+export function decodeText(bytes) {
+  assertByteCount(bytes.length);
+  return Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+}
