@@ -26,7 +26,7 @@ export function getMarkerLayers(colors) {
       paint: {
         ...outline,
         'circle-color': colors.unvisited,
-        'circle-radius': interpolateByZoom({ country: 1.7, city: 4, street: 7 }),
+        'circle-radius': interpolateByZoom({ country: 1.9, city: 4, street: 7 }),
       },
     },
     {
@@ -36,7 +36,7 @@ export function getMarkerLayers(colors) {
       paint: {
         ...outline,
         'circle-color': colors.visited,
-        'circle-radius': interpolateByZoom({ country: 2.5, city: 5.5, street: 9 }),
+        'circle-radius': interpolateByZoom({ country: 2.9, city: 5.5, street: 9 }),
       },
     },
     {
