@@ -69,7 +69,7 @@ function mergeSettlement(municipality, settlement) {
   };
 }
 
-/** Returns every municipality, most populous first. A row of our table overrides both sources. */
+/** Returns every municipality, most populous first. Our tables override both sources. */
 export function buildMunicipalities(prefectures) {
   const settlements = readGeoNamesSettlements();
   const municipalities = new Map();
@@ -80,6 +80,9 @@ export function buildMunicipalities(prefectures) {
   for (const row of readTable('municipalities')) {
     const population = findSettlement(settlements, row)?.population ?? 0;
     municipalities.set(`${row.prefectureCode}:${row.nameJa}`, { ...row, population });
+  }
+  for (const { prefectureCode, nameJa, nameEn } of readTable('municipalityNames')) {
+    municipalities.get(`${prefectureCode}:${nameJa}`).nameEn = nameEn;
   }
   return [...municipalities.values()].sort((first, second) => second.population - first.population);
 }

@@ -1,4 +1,4 @@
-import { isPointWithinRadius } from 'geolib';
+import { findNearest, isPointWithinRadius } from 'geolib';
 import trainData from 'japan-train-data';
 import { readTable } from './sourceFiles.js';
 
@@ -12,10 +12,21 @@ function normalizeStationName(name) {
     .replace(/駅$/, '');
 }
 
-/** `row.prefecture` is any prefecture that the line crosses, so the address takes precedence. */
-function getPrefectureCode(row, prefectures) {
-  const addressPrefecture = row.location.administrativeArea1?.ja;
-  return prefectures.find(({ nameJa }) => nameJa === addressPrefecture)?.code ?? row.prefecture.id;
+function findAddressPrefecture(location, prefectures) {
+  return prefectures.find(({ nameJa }) => nameJa === location.administrativeArea1?.ja);
+}
+
+/**
+ * The source's `prefecture` is any prefecture that the line crosses, so the address decides.
+ * A station with a missing or corrupt address takes that of the nearest station.
+ */
+function getPrefectureCode(location, prefectures) {
+  const prefecture = findAddressPrefecture(location, prefectures);
+  if (prefecture) return prefecture.code;
+  const candidates = trainData.stations
+    .map((row) => row.location)
+    .filter((candidate) => findAddressPrefecture(candidate, prefectures));
+  return findAddressPrefecture(findNearest(location, candidates), prefectures).code;
 }
 
 /** The source repeats a station for each of its lines. */
@@ -29,7 +40,7 @@ function readDistinctStations(prefectures) {
       isPointWithinRadius(station, position, SAME_STATION_RADIUS_METERS)
     );
     if (isDuplicate) continue;
-    const prefectureCode = getPrefectureCode(row, prefectures);
+    const prefectureCode = getPrefectureCode(row.location, prefectures);
     const station = { nameJa, prefectureCode, ...position, lineCount: row.lines.length };
     stationsByName.set(nameJa, [...homonyms, station]);
   }
