@@ -20,6 +20,11 @@ export function getPrefecture(code) {
   return PREFECTURES[code - 1];
 }
 
+/** Trims `address` and removes a leading postal code. */
+export function removePostalCode(address) {
+  return address.trim().replace(POSTAL_CODE_PREFIX, '');
+}
+
 function toShortName(text) {
   return text
     .normalize('NFKD')
@@ -33,7 +38,7 @@ function toShortName(text) {
  * that `text` names (`東京`, `Osaka Prefecture`), or null.
  */
 export function findPrefectureCode(text) {
-  const address = text.trim().replace(POSTAL_CODE_PREFIX, '');
+  const address = removePostalCode(text);
   // Every full name has three or four characters.
   return (
     CODES_BY_FULL_NAME.get(address.slice(0, 3)) ??
