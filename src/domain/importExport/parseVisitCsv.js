@@ -12,6 +12,14 @@ import { splitInstant } from './splitInstant';
 import { buildStoreNameIndex, matchStoreName } from './storeNameMatching';
 
 const NO_TIME = /^([-－‐–—―−ー]*|n\/a|なし|不明)$/i;
+const CONTROL_CHARACTERS = [...'\x00\x01\x02\x03\x04\x05\x06\x07\x1B'];
+
+/** encoding-japanese misreads a file with these characters, which would garble its comments. */
+function assertPlainText(text) {
+  if (CONTROL_CHARACTERS.some((character) => text.includes(character))) {
+    throw new AppError('not_text', 'text contains a control character (U+0000–U+0007 or U+001B)');
+  }
+}
 
 /** 00:00 counts as no time, because spreadsheets write it for a date that has none. */
 function hasTimeOfDay(instant) {
@@ -73,6 +81,7 @@ function createStoreMatcher(stores) {
 export function parseVisitCsv(bytes, { stores, now }) {
   const text = decodeText(bytes);
   assertNotBlank(text);
+  assertPlainText(text);
   const rows = readCsvRows(text);
   if (rows.length === 0) throw new AppError('empty_file', 'The CSV has no rows below its header');
 

@@ -151,6 +151,12 @@ describe('refused files', () => {
     expect(() => parseCsvLines([header])).toThrow(matchAppError('missing_columns', { columns }));
   });
 
+  test('refuses a file with a control character instead of garbling its text', () => {
+    expect(() => parseCsvLines(['store,date,comment', '目黒店,2024/3/1,\x1B'])).toThrow(
+      matchAppError('not_text')
+    );
+  });
+
   test('refuses two columns with one header', () => {
     expect(() => parseCsvLines(['店舗名,訪問日,訪問日', '目黒店,2024/3/1,2024/3/2'])).toThrow(
       matchAppError('duplicate_columns', { header: '訪問日' })
