@@ -1,14 +1,6 @@
 import maplibregl from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import {
-  memo,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../src/constants/map';
 import { MIN_TARGET_SIZE } from '../../src/constants/theme';
@@ -76,8 +68,11 @@ function addPressListeners(map, { onPress, onLongPress }) {
   });
 }
 
-/** StoreMap for the browser. It always draws the bundled style, whatever `mapStyle` is. */
-function PreviewMap({
+/**
+ * StoreMap for the browser. It always draws the bundled style, whatever `mapStyle` is.
+ * Do not wrap it in `memo`: React 19.2 does not update the effect events of a memoized component.
+ */
+export default function PreviewMap({
   markers,
   selectedStoreId = null,
   initialCamera = null,
@@ -161,8 +156,6 @@ function PreviewMap({
     />
   );
 }
-
-export default memo(PreviewMap);
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
