@@ -32,7 +32,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{actions,database,domain,project}/**/*.test.js'],
+      testMatch: ['<rootDir>/test/{actions,database,domain,http,project}/**/*.test.js'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpLogic.js'],
       transformIgnorePatterns,
     },
