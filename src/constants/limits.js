@@ -1,4 +1,5 @@
-export const MAX_RATING = 5;
+export const RATINGS = [1, 2, 3, 4, 5];
+export const MAX_RATING = RATINGS.length;
 export const MAX_COMMENT_LENGTH = 500;
 export const MAX_PHOTO_COUNT = 4;
 export const MAX_PHOTO_EDGE_PX = 2048;

@@ -7,6 +7,7 @@ const SHARED_COLORS = {
   onSummarySurface: '#fff4ea',
   onSummarySecondary: '#dcc3ad',
   onSummaryAccent: '#e8b273',
+  onSummaryPositive: '#62b986',
   chart: '#d18b4a',
   medal: '#e0b654',
   stampSurface: '#fffaf5',
@@ -15,6 +16,7 @@ const SHARED_COLORS = {
   photoBackground: '#000000',
   photoOverlay: 'rgba(23, 16, 12, 0.74)',
   onPhoto: '#ffffff',
+  switchThumb: '#ffffff',
   userPosition: '#2f6fde',
 };
 
@@ -37,12 +39,14 @@ export const LIGHT_COLORS = {
   visitedSurface: '#e1efe3',
   unvisited: '#858585',
   rating: '#b07d1a',
+  medalSurface: '#2a1a12',
   danger: '#a44f45',
   dangerSurface: '#faeae5',
   mapWater: '#dbe7e6',
   mapLand: '#f8f1e6',
   mapBorder: '#dcc8b2',
   markerOutline: '#ffffff',
+  progressLevels: ['#eadbce', '#c3d1b6', '#93b697', '#5f9771', '#277049'],
 };
 
 export const DARK_COLORS = {
@@ -64,12 +68,21 @@ export const DARK_COLORS = {
   visitedSurface: '#1c3025',
   unvisited: '#9a9a9a',
   rating: '#e0b654',
+  medalSurface: '#543b16',
   danger: '#e58b80',
   dangerSurface: '#3b1f1b',
   mapWater: '#121a1c',
   mapLand: '#2c2019',
   mapBorder: '#4d392b',
   markerOutline: '#17100c',
+  progressLevels: ['#3d2c21', '#414e38', '#46704f', '#52946a', '#7bd6a0'],
+};
+
+/** The names of the theme colours of each tone of a tag, a notice or an icon. */
+export const TONE_COLORS = {
+  positive: { background: 'visitedSurface', foreground: 'visited' },
+  negative: { background: 'dangerSurface', foreground: 'danger' },
+  neutral: { background: 'surfaceMuted', foreground: 'accent' },
 };
 
 /** Stamp colours by region id. They are always drawn on `stampSurface`. */

@@ -33,3 +33,8 @@ export function getPeriodStart(periodKey) {
 export function addMonths(monthKey, monthCount) {
   return parseJapanTime(monthKey, 'YYYY-MM').add(monthCount, 'months').format('YYYY-MM');
 }
+
+/** Returns the twelve month keys that end with `lastMonthKey`, oldest first. */
+export function listLastTwelveMonths(lastMonthKey) {
+  return Array.from({ length: 12 }, (_, index) => addMonths(lastMonthKey, index - 11));
+}

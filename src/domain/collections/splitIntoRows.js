@@ -1,0 +1,5 @@
+export function splitIntoRows(items, columnCount) {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+  );
+}

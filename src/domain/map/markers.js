@@ -1,0 +1,20 @@
+import { isOpen, matchesVisitFilter } from '../catalog/storeStatus';
+
+/** Returns a GeoJSON point for each open store that passes `markerFilter`. */
+export function buildMarkers(stores, statisticsByStoreId, markerFilter) {
+  const visibleStores = stores.filter(
+    (store) => isOpen(store) && matchesVisitFilter(markerFilter, statisticsByStoreId.has(store.id))
+  );
+  return buildFeatureCollection(visibleStores, statisticsByStoreId);
+}
+
+export function buildFeatureCollection(stores, statisticsByStoreId) {
+  return {
+    type: 'FeatureCollection',
+    features: stores.map((store) => ({
+      type: 'Feature',
+      properties: { storeId: store.id, isVisited: statisticsByStoreId.has(store.id) },
+      geometry: { type: 'Point', coordinates: [store.lng, store.lat] },
+    })),
+  };
+}
