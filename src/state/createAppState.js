@@ -1,0 +1,39 @@
+import { createStore } from 'zustand';
+
+function indexStores(stores) {
+  return { stores, storesById: new Map(stores.map((store) => [store.id, store])) };
+}
+
+function indexStatistics(statistics) {
+  return new Map(statistics.map((row) => [row.storeId, row]));
+}
+
+/** Creates the in-memory state. SQLite stays the source of truth for `catalog` and `visits`. */
+export function createAppState({ stores, sync, statistics, settings }) {
+  return {
+    catalog: createStore(() => ({ ...indexStores(stores), sync })),
+    // `revision` increases with every change to the visits, which makes open screens query again.
+    visits: createStore(() => ({ statisticsByStoreId: indexStatistics(statistics), revision: 0 })),
+    settings: createStore(() => settings),
+    session: createStore(() => ({
+      isOffline: false,
+      position: null,
+      mapStyleOverride: null,
+      celebration: null,
+    })),
+  };
+}
+
+export function setStores(state, stores) {
+  state.catalog.setState(indexStores(stores));
+}
+
+/** Replaces the rows of `storeIds`. A store that has no row in `statistics` becomes unvisited. */
+export function updateStatistics(state, storeIds, statistics) {
+  state.visits.setState((previous) => {
+    const statisticsByStoreId = new Map(previous.statisticsByStoreId);
+    for (const storeId of storeIds) statisticsByStoreId.delete(storeId);
+    for (const row of statistics) statisticsByStoreId.set(row.storeId, row);
+    return { statisticsByStoreId, revision: previous.revision + 1 };
+  });
+}
