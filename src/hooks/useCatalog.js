@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { computeProgress } from '../domain/progress/progress';
+import { useCatalogState, useVisitState } from '../providers/AppContextProvider';
+
+export function useStores() {
+  return useCatalogState((catalog) => catalog.stores);
+}
+
+export function useStoresById() {
+  return useCatalogState((catalog) => catalog.storesById);
+}
+
+export function useStoreById(storeId) {
+  return useCatalogState((catalog) => catalog.storesById.get(storeId));
+}
+
+export function useHasCatalog() {
+  return useCatalogState((catalog) => catalog.sync.lastSyncAt !== null);
+}
+
+export function useStatisticsByStoreId() {
+  return useVisitState((visits) => visits.statisticsByStoreId);
+}
+
+/** Returns undefined for an unvisited store. */
+export function useStoreStatistics(storeId) {
+  return useVisitState((visits) => visits.statisticsByStoreId.get(storeId));
+}
+
+export function useHasVisits() {
+  return useVisitState((visits) => visits.statisticsByStoreId.size > 0);
+}
+
+export function useProgress() {
+  const stores = useStores();
+  const statisticsByStoreId = useStatisticsByStoreId();
+  return useMemo(() => computeProgress(stores, statisticsByStoreId), [stores, statisticsByStoreId]);
+}
