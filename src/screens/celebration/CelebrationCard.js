@@ -1,0 +1,79 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AchievementBadge from '../../components/AchievementBadge';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { RADII, SPACING } from '../../constants/theme';
+import { useLocale } from '../../hooks/useLocale';
+import { useTheme } from '../../providers/ThemeProvider';
+import { layout } from '../../styles/layout';
+import FirstVisitProgress from './FirstVisitProgress';
+import AnimatedStamp from './AnimatedStamp';
+
+function isFirstVisit({ statistics }) {
+  return statistics.visitCount === 1;
+}
+
+export function hasCelebrationCard(celebration) {
+  return isFirstVisit(celebration) || celebration.newAchievements.length > 0;
+}
+
+function NewAchievement({ achievement }) {
+  const { t, formatAchievement } = useLocale();
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      style={[layout.row, styles.achievement, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <AchievementBadge achievement={achievement} size={40} />
+      <View style={layout.fill}>
+        <AppText variant="label" color="accent">
+          {t('celebration.newAchievement')}
+        </AppText>
+        <AppText variant="bodyStrong">{formatAchievement(achievement)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+export default function CelebrationCard({ celebration, onDone }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { store, statistics, progress, newAchievements } = celebration;
+  const backdropStyle = {
+    backgroundColor: colors.scrim,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  };
+
+  return (
+    <View role="dialog" aria-modal style={[layout.overlay, styles.backdrop, backdropStyle]}>
+      <Card style={styles.card}>
+        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+          <AnimatedStamp store={store} firstVisitedAt={statistics.firstVisitedAt} />
+          <AppText variant="title" role="heading" style={layout.centeredText}>
+            {t(isFirstVisit(celebration) ? 'celebration.newStore' : 'celebration.returnVisit')}
+          </AppText>
+          {isFirstVisit(celebration) && <FirstVisitProgress store={store} progress={progress} />}
+          {newAchievements.map((achievement) => (
+            <NewAchievement key={achievement.id} achievement={achievement} />
+          ))}
+        </ScrollView>
+        <Button label={t('common.done')} onPress={onDone} style={styles.doneButton} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { justifyContent: 'center', pointerEvents: 'auto' },
+  // The top margin leaves room for the toast.
+  card: { flexShrink: 1, margin: SPACING.xl, marginTop: 60, padding: 0, borderRadius: RADII.sheet },
+  scroll: { flexGrow: 0 },
+  content: { gap: 14, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  achievement: { gap: SPACING.md, padding: 10, borderRadius: RADII.card },
+  doneButton: { margin: SPACING.xl, marginTop: SPACING.md },
+});

@@ -1,0 +1,106 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../components/Button';
+import FooterBar from '../../components/FooterBar';
+import GridRow from '../../components/GridRow';
+import NavigationButton from '../../components/NavigationButton';
+import PhotoTile from '../../components/PhotoTile';
+import Screen from '../../components/Screen';
+import SectionHeading from '../../components/SectionHeading';
+import TextButton from '../../components/TextButton';
+import VirtualList from '../../components/VirtualList';
+import VisitListStatus from '../../components/VisitListStatus';
+import VisitRow from '../../components/VisitRow';
+import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { useStoreById } from '../../hooks/useCatalog';
+import { useLocale } from '../../hooks/useLocale';
+import { useStoreNavigation } from '../../hooks/useStoreNavigation';
+import { useTheme } from '../../providers/ThemeProvider';
+import StoreOverview from './StoreOverview';
+import { PHOTO_COLUMN_COUNT, useStoreDetailScreen } from './useStoreDetailScreen';
+
+export default function StoreDetailScreen({ route }) {
+  const { t, formatDate } = useLocale();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { openCheckIn } = useStoreNavigation();
+  const store = useStoreById(route.params.storeId);
+  const detail = useStoreDetailScreen(store.id);
+
+  function renderItem({ item }) {
+    switch (item.type) {
+      case 'photosHeading':
+        return (
+          <SectionHeading title={t('store.photos')}>
+            {detail.hasHiddenPhotos && (
+              <TextButton label={t('common.seeAll')} onPress={detail.showAllPhotos} />
+            )}
+          </SectionHeading>
+        );
+      case 'photoRow':
+        return (
+          <GridRow
+            items={item.photos}
+            columnCount={PHOTO_COLUMN_COUNT}
+            renderItem={(photo) => <PhotoTile photo={photo} photos={detail.photos} />}
+            style={styles.photoRow}
+          />
+        );
+      case 'visitsHeading':
+        return <SectionHeading title={t('store.visits')} />;
+      default:
+        return (
+          <VisitRow
+            visit={item.visit}
+            title={formatDate(item.visit.visitedAt, 'dateTime')}
+            subtitle={item.visit.comment}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen>
+      <VirtualList
+        data={detail.items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        resetKey={store.id}
+        onEndReached={detail.loadNextPage}
+        ListHeaderComponent={
+          <StoreOverview key={store.id} store={store} coverPhoto={detail.photos[0]} />
+        }
+        ListFooterComponent={
+          <VisitListStatus
+            visits={detail.visits}
+            hasFailed={detail.hasFailed}
+            onRetry={detail.retryQueries}
+            emptyText={t('store.stampHint')}
+          />
+        }
+      />
+      <View
+        style={[
+          styles.statusBarBackdrop,
+          { height: insets.top, backgroundColor: colors.background },
+        ]}
+      />
+      <NavigationButton
+        type="back"
+        isFloating
+        style={[styles.backButton, { top: insets.top + SPACING.sm }]}
+      />
+      <FooterBar>
+        <Button icon="cafe" label={t('checkIn.title')} onPress={() => openCheckIn(store)} />
+      </FooterBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoRow: { marginBottom: SPACING.sm },
+  // Keeps the status bar legible over any photo.
+  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6 },
+  backButton: { position: 'absolute', left: SCREEN_MARGIN },
+});
