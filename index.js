@@ -19,6 +19,7 @@ import { network } from './src/services/network';
 import { photoPicker } from './src/services/photoPicker';
 import { createPlaceSearch } from './src/services/placeSearch';
 import { settingsStorage } from './src/services/settingsStorage';
+import { splashScreen } from './src/services/splashScreen';
 import { urlLauncher } from './src/services/urlLauncher';
 import { viewCapture } from './src/services/viewCapture';
 import { zipArchive } from './src/services/zipArchive';
@@ -38,10 +39,12 @@ const services = {
   idGenerator,
   imageResizer,
   location,
+  logger: console,
   network,
   photoPicker,
   placeSearch: createPlaceSearch({ network }),
   settingsStorage,
+  splashScreen,
   urlLauncher,
   viewCapture,
   zipArchive,

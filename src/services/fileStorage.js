@@ -44,6 +44,11 @@ export const fileStorage = {
     return file.exists ? file.size : null;
   },
 
+  async getDirectorySize(path) {
+    const directory = resolveDirectory(path);
+    return directory.exists ? directory.size : 0;
+  },
+
   async readBytes(path, maxByteCount) {
     const file = resolveFile(path);
     if (maxByteCount === undefined) return file.bytes();

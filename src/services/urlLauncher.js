@@ -22,6 +22,10 @@ export const urlLauncher = {
     await openBrowserAsync(url);
   },
 
+  async openAppSettings() {
+    await Linking.openSettings();
+  },
+
   async openDirections(destination) {
     await Linking.openURL(getDirectionsUrl(destination));
   },
