@@ -1,0 +1,60 @@
+import { AppError } from '../src/domain/errors/AppError';
+import { createFakeCatalogFeed } from './fakes/fakeCatalogFeed';
+import { createFakeLocation } from './fakes/fakeLocation';
+import { createFakeNetwork } from './fakes/fakeNetwork';
+import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
+import { createFakePlaceSearch } from './fakes/fakePlaceSearch';
+import { getSamplePosition } from './sample/sampleCatalog';
+import { createCompleteHistory, createSampleHistory } from './sample/sampleHistory';
+
+function createOfflineServices() {
+  return {
+    network: createFakeNetwork({ isOffline: true }),
+    catalogFeed: createFakeCatalogFeed({ errorCode: 'network' }),
+    placeSearch: createFakePlaceSearch({ errorCode: 'offline' }),
+  };
+}
+
+/**
+ * `createHistory(stores, now)` gives the visits of the first launch, and `createServices()` replaces
+ * services. Only a scenario with `isPersistent` keeps its data across reloads.
+ */
+export const SCENARIOS = {
+  sample: { label: 'Sample history', isPersistent: true, createHistory: createSampleHistory },
+  fresh: { label: 'Fresh install', isPersistent: true },
+  'at-store': {
+    label: 'Standing at a store',
+    createHistory: createSampleHistory,
+    createServices: () => ({
+      location: createFakeLocation({ permission: 'granted', position: getSamplePosition() }),
+    }),
+  },
+  complete: { label: 'Every store visited', createHistory: createCompleteHistory },
+  offline: { label: 'Offline first launch', createServices: createOfflineServices },
+  'offline-later': {
+    label: 'Offline with history',
+    createHistory: createSampleHistory,
+    createServices: createOfflineServices,
+  },
+  'failing-feed': {
+    label: 'Failing feed',
+    createServices: () => ({
+      catalogFeed: createFakeCatalogFeed({ errorCode: 'http_status', delayMs: 2000 }),
+    }),
+  },
+  denied: {
+    label: 'Denied permissions',
+    createServices: () => ({
+      location: createFakeLocation({ permission: 'denied' }),
+      photoPicker: createFakePhotoPicker({ isDenied: true }),
+    }),
+  },
+  'newer-database': {
+    label: 'Startup failure',
+    createServices: () => ({
+      database: {
+        openConnection: () => Promise.reject(new AppError('newer_database', 'Scenario failure')),
+      },
+    }),
+  },
+};
