@@ -50,7 +50,7 @@ export default function CelebrationCard({ celebration, onDone }) {
   };
 
   return (
-    <View role="dialog" aria-modal style={[layout.overlay, styles.backdrop, backdropStyle]}>
+    <View role="dialog" style={[layout.overlay, styles.backdrop, backdropStyle]}>
       <Card style={styles.card}>
         <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
           <AnimatedStamp store={store} firstVisitedAt={statistics.firstVisitedAt} />
