@@ -3,6 +3,7 @@ import { listAllVisits } from '../database/visitRepository';
 import { groupBy } from '../domain/collections/groupBy';
 import { buildVisitJson } from '../domain/importExport/buildVisitJson';
 import { LIBRARY_DIRECTORY } from '../domain/photos/photoPaths';
+import { reportError } from './diagnostics';
 import { deletePendingFiles } from './photoFiles';
 import { updateSettings } from './settings';
 import {
@@ -41,7 +42,9 @@ export async function createBackup(context, { onProgress, signal } = {}) {
     await deleteTransferDirectory(context, BACKUP_DIRECTORY);
     throw error;
   } finally {
-    await fileStorage.deleteFile(BACKUP_JSON_PATH);
+    await fileStorage
+      .deleteFile(BACKUP_JSON_PATH)
+      .catch((error) => reportError(context, 'file_deletion_failed', error));
   }
   return { path, createdAt: now.toISOString(), byteCount: await fileStorage.getFileSize(path) };
 }

@@ -32,9 +32,14 @@ export function deleteDraftFiles(context) {
     .catch((error) => reportError(context, 'file_deletion_failed', error));
 }
 
+/** Never rejects. A draft that cannot be deleted keeps its files, since the next launch reopens it. */
 export async function discardDraft(context) {
-  await persistDraft(context, null);
-  await deleteDraftFiles(context);
+  try {
+    await context.database.runQuery(deleteDraft);
+    await deleteDraftFiles(context);
+  } catch (error) {
+    reportError(context, 'draft_write_failed', error);
+  }
 }
 
 /** Resizes a picked image into the draft directory and returns the photo to add to the draft. */

@@ -13,7 +13,10 @@ export function addPendingDeletions(connection, photos) {
   );
 }
 
-export function clearPendingDeletions(connection) {
-  // Without a WHERE clause, SQLite writes to the disk even when the table is empty.
-  return connection.runAsync('DELETE FROM pending_file_deletions WHERE true');
+/** Removes every entry except those of `retainedPhotos`. */
+export function clearPendingDeletions(connection, retainedPhotos) {
+  return connection.runAsync(
+    'DELETE FROM pending_file_deletions WHERE photo_id NOT IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(retainedPhotos.map((photo) => photo.id))]
+  );
 }

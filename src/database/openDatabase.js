@@ -1,19 +1,7 @@
 import pLimit from 'p-limit';
 import { AppError } from '../domain/errors/AppError';
+import { executeTransaction } from './executeTransaction';
 import { MIGRATIONS } from './migrations';
-
-async function executeTransaction(connection, callback) {
-  await connection.execAsync('BEGIN IMMEDIATE');
-  try {
-    const result = await callback(connection);
-    await connection.execAsync('COMMIT');
-    return result;
-  } catch (error) {
-    // SQLite rolls back by itself after some errors, such as a full disk.
-    if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
-    throw error;
-  }
-}
 
 async function prepareSchema(connection, migrations) {
   const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
