@@ -11,9 +11,15 @@ export function createVisitPager(filter) {
 
   return async function loadPages(connection, { pageCount, revision }) {
     const cachedVisits = cache.revision === revision ? cache.visits : [];
-    const limit = Math.max(pageCount * PAGE_SIZE - cachedVisits.length, 0);
+    const visitCount = pageCount * PAGE_SIZE;
+    // One extra row shows whether a next page exists.
+    const limit = Math.max(visitCount + 1 - cachedVisits.length, 0);
     const page = await listVisitPage(connection, filter, { lastVisit: cachedVisits.at(-1), limit });
     cache = { revision, visits: cachedVisits.concat(page) };
-    return { visits: cache.visits, pageCount, hasNextPage: page.length === limit };
+    return {
+      visits: cache.visits.slice(0, visitCount),
+      pageCount,
+      hasNextPage: cache.visits.length > visitCount,
+    };
   };
 }
