@@ -24,7 +24,7 @@ export async function importFile(context, uri, { onProgress, signal } = {}) {
       return { result: await restoreBackup(context, path, `${directory}/extracted`, options) };
     }
     const { rejectedRows, ...parsed } = await readVisitJson(context, path);
-    return { result: { ...(await commitImport(context, parsed)), rejectedRows } };
+    return { result: { ...(await commitImport(context, parsed, { signal })), rejectedRows } };
   } finally {
     await deleteTransferDirectory(context, directory);
   }

@@ -11,17 +11,16 @@ export async function selectNewRows(connection, rows) {
 export async function importSpreadsheetRows(context, rows, defaultRating) {
   const { clock, idGenerator } = context.services;
   const importedAt = clock.getNow().toISOString();
-  const newRows = await context.database.runQuery((connection) => selectNewRows(connection, rows));
-  const visits = newRows.map(({ storeId, visitedAt, rating, comment, source }) => ({
+  const visits = rows.map(({ storeId, visitedAt, hasTime, rating, comment, source }) => ({
     id: idGenerator.createUuid(),
     storeId,
     visitedAt,
+    hasTime,
     rating: rating ?? defaultRating,
     comment,
     source,
     createdAt: importedAt,
     updatedAt: importedAt,
   }));
-  const { addedCount } = await commitImport(context, { visits });
-  return { addedCount, existingCount: rows.length - addedCount };
+  return commitImport(context, { visits }, { selectVisits: selectNewRows });
 }

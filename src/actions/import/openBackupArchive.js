@@ -5,12 +5,18 @@ import { assertFreeSpace, BACKUP_JSON_NAME } from '../transferFiles';
 // Excel, OpenDocument and Numbers workbooks are ZIP archives too.
 const WORKBOOK_ENTRY_PATHS = ['xl/workbook.xml', 'content.xml', 'Index/Document.iwa'];
 
+function isBackupJsonPath(entryPath) {
+  const segments = entryPath.split('/');
+  if (segments.pop() !== BACKUP_JSON_NAME) return false;
+  // An empty segment means an absolute path, and an extractor can read a backslash as a separator.
+  return !segments.includes('..') && !segments.includes('') && !entryPath.includes('\\');
+}
+
 /** A backup that was unpacked and compressed again has its files inside one directory. */
 function findEntryPrefix(entryPaths) {
-  const jsonPath = entryPaths.find((path) => {
-    const segments = path.split('/');
-    return segments.pop() === BACKUP_JSON_NAME && !segments.includes('..');
-  });
+  const [jsonPath] = entryPaths
+    .filter(isBackupJsonPath)
+    .sort((first, second) => first.split('/').length - second.split('/').length);
   if (jsonPath) return jsonPath.slice(0, -BACKUP_JSON_NAME.length);
 
   const isWorkbook = entryPaths.some((path) => WORKBOOK_ENTRY_PATHS.includes(path));

@@ -1,4 +1,5 @@
 import { AppError } from '../errors/AppError';
+import { reserveStoreId } from './reserveStoreId';
 import { isOpen } from './storeStatus';
 
 // A chain of this size closes a few stores a month, so more than this suggests a partial feed.
@@ -14,13 +15,6 @@ function assertPlausibleClosures({ openCount, missingCount, closedCount, accepte
   const options = { details: { closedCount } };
   if (missingCount > openCount / 2) throw new AppError('different_feed', message, options);
   if (closedCount > acceptedClosedCount) throw new AppError('mass_closure', message, options);
-}
-
-function reserveStoreId(store, usedIds) {
-  let id = store.id;
-  while (usedIds.has(id)) id = `${id}:${store.sourceId}`;
-  usedIds.add(id);
-  return id;
 }
 
 /**

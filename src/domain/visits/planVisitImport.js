@@ -1,11 +1,17 @@
+import { reserveStoreId } from '../catalog/reserveStoreId';
+
 /**
- * Returns the visits and stores of an import that `existing` lacks. A sync can add one of
- * `missingStores` after the file was parsed, and its visits then go to the synced store.
+ * Returns the visits and stores of an import that `existing` lacks. After the file was parsed, a
+ * sync can add one of `missingStores` or give its id to another store, so ids are resolved again.
  */
 export function planVisitImport({ visits, missingStores }, existing) {
   const idsBySourceId = new Map(existing.stores.map((store) => [store.sourceId, store.id]));
-  const syncedStoreIds = new Map(
-    missingStores.map((store) => [store.id, idsBySourceId.get(store.sourceId)])
+  const usedStoreIds = new Set(idsBySourceId.values());
+  const resolvedStoreIds = new Map(
+    missingStores.map((store) => [
+      store.id,
+      idsBySourceId.get(store.sourceId) ?? reserveStoreId(store, usedStoreIds),
+    ])
   );
 
   const usedVisitIds = new Set(existing.visitIds);
@@ -15,11 +21,11 @@ export function planVisitImport({ visits, missingStores }, existing) {
     if (usedVisitIds.has(visit.id)) continue;
     usedVisitIds.add(visit.id);
     requiredStoreIds.add(visit.storeId);
-    newVisits.push({ ...visit, storeId: syncedStoreIds.get(visit.storeId) ?? visit.storeId });
+    newVisits.push({ ...visit, storeId: resolvedStoreIds.get(visit.storeId) ?? visit.storeId });
   }
 
-  const newStores = missingStores.filter(
-    (store) => requiredStoreIds.has(store.id) && !idsBySourceId.has(store.sourceId)
-  );
+  const newStores = missingStores
+    .filter((store) => requiredStoreIds.has(store.id) && !idsBySourceId.has(store.sourceId))
+    .map((store) => ({ ...store, id: resolvedStoreIds.get(store.id) }));
   return { newVisits, newStores };
 }
