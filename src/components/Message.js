@@ -14,7 +14,7 @@ export default function Message({ icon, tone = 'neutral', title, body, children 
           <IconBadge name={icon} size={72} color={foreground} backgroundColor={background} />
         </View>
       )}
-      <AppText variant="heading" role="heading" aria-live="polite" style={layout.centeredText}>
+      <AppText variant="heading" role="heading" style={layout.centeredText}>
         {title}
       </AppText>
       {body && (

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TONE_COLORS } from '../constants/theme';
 import { useTheme } from '../providers/ThemeProvider';
 import { layout } from '../styles/layout';
@@ -16,10 +17,15 @@ export default function Notice({
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   const colorStyle = { backgroundColor: colors[background], borderColor: colors.border };
+
+  useEffect(() => {
+    if (tone !== 'neutral') AccessibilityInfo.announceForAccessibility(text);
+  }, [tone, text]);
+
   return (
     <View style={[layout.row, styles.notice, colorStyle, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="secondary" role="alert" aria-live="polite" style={styles.text}>
+      <AppText variant="secondary" role="alert" style={styles.text}>
         {text}
       </AppText>
       {children}

@@ -1,15 +1,13 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FLOATING_SHADOW, RADII, SPACING } from '../constants/theme';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../providers/ThemeProvider';
+import AppTextInput from './AppTextInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-/**
- * The input is uncontrolled, because setting `value` interrupts Japanese composition on iOS.
- * `ref.clearText()` empties it. A `leadingButton` moves the search icon to the end.
- */
+/** `ref.clearText()` empties the field. A `leadingButton` moves the search icon to the end. */
 export default function SearchField({
   ref,
   initialText = '',
@@ -22,12 +20,12 @@ export default function SearchField({
   const { t } = useLocale();
   const { colors } = useTheme();
   const inputRef = useRef(null);
-  const [defaultValue] = useState(initialText);
-  const [hasText, setHasText] = useState(initialText !== '');
+  const [text, setText] = useState(initialText);
+  const hasText = text !== '';
 
-  function changeText(text) {
-    setHasText(text !== '');
-    onChangeText(text);
+  function changeText(nextText) {
+    setText(nextText);
+    onChangeText(nextText);
   }
 
   function clearText() {
@@ -47,19 +45,17 @@ export default function SearchField({
   return (
     <View style={[styles.field, colorStyle, isFloating && FLOATING_SHADOW]}>
       {leadingButton ?? searchIcon}
-      <TextInput
+      <AppTextInput
         ref={inputRef}
         role="searchbox"
         aria-label={placeholder}
-        defaultValue={defaultValue}
+        text={text}
         placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
         autoCapitalize="none"
         returnKeyType="search"
         maxFontSizeMultiplier={1.3}
         onChangeText={changeText}
-        style={[styles.input, { color: colors.textPrimary }]}
+        style={styles.input}
         {...inputProps}
       />
       {hasText && (
@@ -89,7 +85,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 46,
     padding: 0,
-    fontSize: 15,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

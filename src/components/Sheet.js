@@ -3,6 +3,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADII, SCREEN_MARGIN, SPACING } from '../constants/theme';
+import { useBackHandler } from '../hooks/useBackHandler';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../providers/ThemeProvider';
 import { layout } from '../styles/layout';
@@ -10,6 +11,8 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 const ANIMATION_DURATION_MS = 220;
+// With the default of 4 points, a slight movement of the finger cancels a button press.
+const MIN_SWIPE_DISTANCE = 16;
 
 /**
  * A bottom sheet. With `isInline` it fills its parent instead of opening a native modal, so its
@@ -36,14 +39,18 @@ export default function Sheet({
     paddingBottom: Math.max(insets.bottom, SPACING.lg),
   };
 
+  // The library subscribes on mount, so the navigator's later subscription would take precedence.
+  useBackHandler(isInline && isVisible, onClose);
+
   return (
     <Modal
       isVisible={isVisible}
       coverScreen={!isInline}
       swipeDirection={isInline ? 'down' : undefined}
+      panResponderThreshold={MIN_SWIPE_DISTANCE}
       hasBackdrop={hasBackdrop}
       backdropColor={colors.scrim}
-      backdropOpacity={1}
+      backdropOpacity={0.75}
       deviceHeight={frame.height}
       statusBarTranslucent
       navigationBarTranslucent
@@ -58,7 +65,6 @@ export default function Sheet({
     >
       <View
         role="dialog"
-        aria-modal={hasBackdrop}
         onAccessibilityEscape={onClose}
         onLayout={onLayout}
         style={[styles.sheet, FLOATING_SHADOW, surfaceStyle, style]}

@@ -26,6 +26,8 @@ function ArcText({ line: { fontSize, glyphs }, color }) {
       fontSize={fontSize}
       fontWeight="bold"
       kerning={0}
+      // iOS would merge katakana words such as ビル into one square glyph.
+      fontVariantLigatures="none"
     >
       {glyphs.map((glyph) => glyph.character).join('')}
     </Text>
@@ -56,14 +58,4 @@ function StoreStamp({ store, firstVisitedAt, size }) {
   );
 }
 
-/** Compares `store` by value, so that callers can pass an object literal. */
-function arePropsEqual(previous, next) {
-  return (
-    previous.store.name === next.store.name &&
-    previous.store.prefectureCode === next.store.prefectureCode &&
-    previous.firstVisitedAt === next.firstVisitedAt &&
-    previous.size === next.size
-  );
-}
-
-export default memo(StoreStamp, arePropsEqual);
+export default memo(StoreStamp);

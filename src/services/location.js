@@ -18,7 +18,11 @@ async function requestCurrentPosition() {
     }, POSITION_TIMEOUT_MS);
   });
   try {
-    const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const request = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Closing Android's dialog returns the app to the foreground, which would open it again.
+      mayShowUserSettingsDialog: false,
+    });
     return await Promise.race([request, timeout]);
   } catch (cause) {
     const code = APP_ERROR_CODES[cause.code];

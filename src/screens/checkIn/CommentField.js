@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
+import AppTextInput from '../../components/AppTextInput';
 import { MAX_COMMENT_LENGTH } from '../../constants/limits';
 import { RADII } from '../../constants/theme';
 import { getCommentLength } from '../../domain/visits/visitSchema';
@@ -7,15 +7,12 @@ import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../providers/ThemeProvider';
 import Field from './Field';
 
-/** Uses neither `value` nor `maxLength`, because both interrupt Japanese composition on iOS. */
 export default function CommentField({ ref, comment, errorCode, onChange }) {
   const { t } = useLocale();
   const { colors } = useTheme();
-  const [initialComment] = useState(comment);
   const length = getCommentLength(comment);
   const isTooLong = length > MAX_COMMENT_LENGTH;
   const colorStyle = {
-    color: colors.textPrimary,
     backgroundColor: colors.surface,
     borderColor: isTooLong ? colors.danger : colors.border,
   };
@@ -27,14 +24,12 @@ export default function CommentField({ ref, comment, errorCode, onChange }) {
       noteColor={isTooLong ? 'danger' : 'accent'}
       errorCode={errorCode}
     >
-      <TextInput
+      <AppTextInput
         ref={ref}
         multiline
         aria-label={t('checkIn.comment')}
         placeholder={t('checkIn.commentPlaceholder')}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
-        defaultValue={initialComment}
+        text={comment}
         onChangeText={onChange}
         style={[styles.input, colorStyle]}
       />
@@ -49,7 +44,6 @@ const styles = StyleSheet.create({
     paddingTop: 14,
     borderWidth: 1,
     borderRadius: RADII.card,
-    fontSize: 15,
     textAlignVertical: 'top',
   },
 });

@@ -57,7 +57,7 @@ export default function PhotoViewerScreen({ route }) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t('photos.position', { number: index + 1, total: photos.length })}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}

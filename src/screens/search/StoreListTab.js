@@ -43,8 +43,8 @@ export default function StoreListTab({
         />
       </View>
       <StoreFilters filters={filters} onChange={updateFilters} />
-      <View style={[layout.row, layout.screenMargin]}>
-        <AppText variant="secondary" color="textSecondary" aria-live="polite" style={layout.fill}>
+      <View aria-live="polite" style={[layout.row, layout.screenMargin]}>
+        <AppText variant="secondary" color="textSecondary" style={layout.fill}>
           {t('units.stores', { count: rows.length })}
         </AppText>
         <TextButton
