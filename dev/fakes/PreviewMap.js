@@ -6,31 +6,10 @@ import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../src/constants/map
 import { MIN_TARGET_SIZE } from '../../src/constants/theme';
 import { useTheme } from '../../src/providers/ThemeProvider';
 import { getJapanCamera } from '../../src/services/map/japanCamera';
-import {
-  getPressedStoreIds,
-  getSelectionShape,
-  getUserPositionShape,
-} from '../../src/services/map/mapFeatures';
-import {
-  getMarkerLayers,
-  getSelectionLayers,
-  getUserPositionLayers,
-} from '../../src/styles/mapLayers';
-import { getOutlineMapStyle } from '../../src/styles/outlineMapStyle';
+import { getPressedStoreIds } from '../../src/services/map/mapFeatures';
+import { buildPreviewStyle, drawGridImage } from './previewMapStyle';
 
 const LONG_PRESS_MS = 500;
-
-function buildStyle({ colors, markers, selectedStoreId, userPosition }) {
-  const style = getOutlineMapStyle(colors);
-  function addSource(id, data, layers) {
-    style.sources[id] = { type: 'geojson', data };
-    style.layers.push(...layers.map((layer) => ({ ...layer, source: id })));
-  }
-  addSource('markers', markers, getMarkerLayers(colors));
-  addSource('selection', getSelectionShape(markers, selectedStoreId), getSelectionLayers(colors));
-  addSource('user-position', getUserPositionShape(userPosition), getUserPositionLayers(colors));
-  return style;
-}
 
 function findMarkersAt(map, { x, y }) {
   const radius = MIN_TARGET_SIZE / 2;
@@ -89,7 +68,7 @@ export default function PreviewMap({
   const mapRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const style = useMemo(
-    () => buildStyle({ colors, markers, selectedStoreId, userPosition }),
+    () => buildPreviewStyle({ colors, markers, selectedStoreId, userPosition }),
     [colors, markers, selectedStoreId, userPosition]
   );
 
@@ -126,6 +105,7 @@ export default function PreviewMap({
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.once('style.load', () => setIsLoaded(true));
+    map.on('styleimagemissing', ({ id }) => map.addImage(id, drawGridImage(id)));
     map.on('moveend', (event) => handleMoveEnd(event));
     addPressListeners(map, {
       onPress: (event) => handlePress(event),

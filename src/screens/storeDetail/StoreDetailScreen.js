@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import FooterBar from '../../components/FooterBar';
 import GridRow from '../../components/GridRow';
-import NavigationButton from '../../components/NavigationButton';
 import PhotoTile from '../../components/PhotoTile';
 import Screen from '../../components/Screen';
 import SectionHeading from '../../components/SectionHeading';
@@ -11,18 +10,19 @@ import TextButton from '../../components/TextButton';
 import VirtualList from '../../components/VirtualList';
 import VisitListStatus from '../../components/VisitListStatus';
 import VisitRow from '../../components/VisitRow';
-import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useStoreById } from '../../hooks/useCatalog';
 import { useLocale } from '../../hooks/useLocale';
 import { useStoreNavigation } from '../../hooks/useStoreNavigation';
-import { useTheme } from '../../providers/ThemeProvider';
 import StoreOverview from './StoreOverview';
+import StoreTopBar from './StoreTopBar';
 import { PHOTO_COLUMN_COUNT, useStoreDetailScreen } from './useStoreDetailScreen';
+
+const OPAQUE_BAR_SCROLL_OFFSET = 56;
 
 export default function StoreDetailScreen({ route }) {
   const { t, formatDate } = useLocale();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const { openCheckIn } = useStoreNavigation();
   const store = useStoreById(route.params.storeId);
   const detail = useStoreDetailScreen(store.id);
@@ -67,6 +67,9 @@ export default function StoreDetailScreen({ route }) {
         getItemType={(item) => item.type}
         renderItem={renderItem}
         resetKey={store.id}
+        onScroll={(event) =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_BAR_SCROLL_OFFSET)
+        }
         onEndReached={detail.loadNextPage}
         ListHeaderComponent={
           <StoreOverview key={store.id} store={store} coverPhoto={detail.photos[0]} />
@@ -80,17 +83,7 @@ export default function StoreDetailScreen({ route }) {
           />
         }
       />
-      <View
-        style={[
-          styles.statusBarBackdrop,
-          { height: insets.top, backgroundColor: colors.background },
-        ]}
-      />
-      <NavigationButton
-        type="back"
-        isFloating
-        style={[styles.backButton, { top: insets.top + SPACING.sm }]}
-      />
+      <StoreTopBar title={store.name} isOpaque={isScrolled} />
       <FooterBar>
         <Button icon="cafe" label={t('checkIn.title')} onPress={() => openCheckIn(store)} />
       </FooterBar>
@@ -100,7 +93,4 @@ export default function StoreDetailScreen({ route }) {
 
 const styles = StyleSheet.create({
   photoRow: { marginBottom: SPACING.sm },
-  // Keeps the status bar legible over any photo.
-  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6 },
-  backButton: { position: 'absolute', left: SCREEN_MARGIN },
 });
