@@ -23,8 +23,8 @@ module.exports = defineConfig({
     command: `npm run dev -- --port ${port}`,
     cwd: __dirname,
     url: `${baseURL}/status`,
-    // The tests expect the sample catalog, whatever dev/.env sets.
-    env: { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_CATALOG_URL: '' },
+    // CI turns off file watching. The tests expect the sample catalog, whatever dev/.env sets.
+    env: { CI: '1', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_CATALOG_URL: '' },
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
     timeout: 120_000,
   },

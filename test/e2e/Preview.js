@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createI18n } from '../../src/locales/i18n';
 
 const STARTUP_TIMEOUT_MS = 120_000;
+const TOUCH_STEP_COUNT = 20;
 
 /** Drives the browser preview by role and label, in either language. */
 export class Preview {
@@ -64,6 +65,18 @@ export class Preview {
   async longPressMap(position) {
     await this.centerMap(position);
     await this.map.click({ delay: 800 });
+  }
+
+  /** Performs a touch gesture. `getTouchPoints(fraction)` gives the fingers from 0 to 1 of it. */
+  async moveTouches(getTouchPoints) {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const sendTouch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await sendTouch('touchStart', getTouchPoints(0));
+    for (let step = 1; step <= TOUCH_STEP_COUNT; step += 1) {
+      await sendTouch('touchMove', getTouchPoints(step / TOUCH_STEP_COUNT));
+    }
+    await sendTouch('touchEnd', []);
   }
 
   /** Presses a button that opens a file picker, and picks `{ name, mimeType, buffer }` files. */
