@@ -23,6 +23,8 @@ export function useBackupScreen() {
   function startBackup() {
     task.runTask(async (options) => {
       const createdBackup = await createBackup(context, options);
+      // The archive can complete after Cancel was tapped or the screen was left.
+      if (options.signal.aborted) return;
       setBackup(createdBackup);
       openShareSheet(createdBackup);
     });

@@ -11,9 +11,11 @@ import { useDiscardPrompt } from './useDiscardPrompt';
 import { useDraftPhotos } from './useDraftPhotos';
 
 /** `status` is `editing`, `saving`, `failed` or `saved`. */
-export function useCheckInScreen({ draft: initialDraft, isRestored = false }) {
+export function useCheckInScreen({ draft: routeDraft, isRestored = false }) {
   const context = useAppContext();
   const navigation = useNavigation();
+  // A double tap on Check in navigates twice, which replaces the route's draft.
+  const [initialDraft] = useState(routeDraft);
   const [draft, setDraft] = useState(initialDraft);
   const [status, setStatus] = useState('editing');
   const [wasSubmitted, setWasSubmitted] = useState(false);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { reportError } from '../../actions/diagnostics';
 import { createDraftPhoto, persistDraft } from '../../actions/drafts';
 import { MAX_PHOTO_COUNT } from '../../constants/limits';
@@ -10,6 +10,8 @@ export function useDraftPhotos({ draft, setDraft, isRestored }) {
   const { clock, photoPicker } = context.services;
   const [isAdding, setIsAdding] = useState(false);
   const [error, setError] = useState(null);
+  // The second tap of a double tap can arrive before the next render.
+  const isAddingRef = useRef(false);
   const remainingCount = MAX_PHOTO_COUNT - draft.photos.length;
   const offeredDate = findPhotoDate(draft, clock.getNow());
 
@@ -28,6 +30,8 @@ export function useDraftPhotos({ draft, setDraft, isRestored }) {
   }
 
   async function addPhotos(openPicker) {
+    if (isAddingRef.current) return;
+    isAddingRef.current = true;
     setIsAdding(true);
     setError(null);
     try {
@@ -41,6 +45,7 @@ export function useDraftPhotos({ draft, setDraft, isRestored }) {
     } catch (pickerError) {
       showError(pickerError);
     } finally {
+      isAddingRef.current = false;
       setIsAdding(false);
     }
   }

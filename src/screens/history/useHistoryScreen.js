@@ -2,12 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { buildFilterTerms, buildStoreNameIndex } from '../../domain/visits/visitFilter';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useStores } from '../../hooks/useCatalog';
+import { useHasVisits, useStores } from '../../hooks/useCatalog';
 
 const NO_FILTER = { terms: [] };
 
 export function useHistoryScreen() {
   const stores = useStores();
+  const hasVisits = useHasVisits();
   const isFocused = useIsFocused();
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
@@ -26,6 +27,8 @@ export function useHistoryScreen() {
     setQuery('');
   }, []);
   useBackHandler(isFocused && isSearching, closeSearch);
+  // Deleting the last visit hides the field, and its query would filter the next visit out.
+  if (isSearching && !hasVisits) closeSearch();
 
   return {
     filter,

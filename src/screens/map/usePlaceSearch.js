@@ -1,7 +1,7 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStores } from '../../hooks/useCatalog';
 import { useDebouncedCallback } from '../../hooks/useDebouncedCallback';
-import { useServices } from '../../providers/AppContextProvider';
+import { useServices, useSessionState } from '../../providers/AppContextProvider';
 
 const SEARCH_DELAY_MS = 150;
 
@@ -9,6 +9,7 @@ const SEARCH_DELAY_MS = 150;
 export function usePlaceSearch() {
   const { placeSearch } = useServices();
   const stores = useStores();
+  const isOffline = useSessionState((session) => session.isOffline);
   const [response, setResponse] = useState(null);
   const latestQueryRef = useRef('');
 
@@ -34,6 +35,12 @@ export function usePlaceSearch() {
       scheduleSearch(query, stores);
     }
   }
+
+  // Replaces "Search needs a connection" with the results on reconnection.
+  const repeatSearch = useEffectEvent(() => changeQuery(latestQueryRef.current));
+  useEffect(() => {
+    if (!isOffline) repeatSearch();
+  }, [isOffline]);
 
   return { response, changeQuery, getQuery: () => latestQueryRef.current };
 }

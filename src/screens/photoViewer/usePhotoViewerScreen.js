@@ -48,8 +48,8 @@ export function usePhotoViewerScreen({ photos, initialIndex }, viewport) {
       if (dragMode.get() === 'page') pagerX.set(event.translationX - index * viewport.width);
       if (dragMode.get() === 'close') pagerY.set(Math.max(event.translationY, 0));
     })
-    .onEnd((event) => {
-      if (dragMode.get() === 'close' && isCloseSwipe(event)) {
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && dragMode.get() === 'close' && isCloseSwipe(event)) {
         scheduleOnRN(closeViewer);
       } else if (dragMode.get() === 'page') {
         showPhoto(getIndexAfterSwipe(event, index, photoCount, viewport));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { deleteVisit } from '../../actions/deleteVisit';
 import { showToast } from '../../components/ToastHost';
 import { listVisitPhotos } from '../../database/photoRepository';
@@ -25,10 +25,14 @@ export function useVisitDetailScreen(visitId) {
     useCallback((connection) => getVisitWithPhotos(connection, visitId), [visitId])
   );
 
+  // The visit was deleted, either here or on a second Visit detail screen higher in the stack.
+  useEffect(() => {
+    if (visit === null) navigation.goBack();
+  }, [visit, navigation]);
+
   const [confirmDeletion] = useBusyAction('visit_delete_failed', async (context) => {
     setIsPromptVisible(false);
     await deleteVisit(context, visit);
-    navigation.goBack();
     showToast('success', t('visit.deleted'));
   });
 
