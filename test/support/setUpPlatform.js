@@ -1,4 +1,24 @@
+import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
+
+// react-native-modal and react-native-drawer-layout still use InteractionManager.
+const ALLOWED_WARNING_PREFIX = 'InteractionManager has been deprecated';
+
+const consoleErrors = [];
+
+// Recorded rather than thrown, because the code that logs a message could catch the exception.
+for (const method of ['error', 'warn']) {
+  console[method] = (...values) => {
+    const message = format(...values);
+    if (message.startsWith(ALLOWED_WARNING_PREFIX)) return;
+    consoleErrors.push(new Error(`Unexpected console.${method}: ${message}`));
+  };
+}
+
+afterEach(() => {
+  const [firstError] = consoleErrors.splice(0);
+  if (firstError) throw firstError;
+});
 
 setUpTests();
 
