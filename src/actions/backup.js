@@ -46,7 +46,7 @@ export async function createBackup(context, { onProgress, signal } = {}) {
       .deleteFile(BACKUP_JSON_PATH)
       .catch((error) => reportError(context, 'file_deletion_failed', error));
   }
-  return { path, createdAt: now.toISOString(), byteCount: await fileStorage.getFileSize(path) };
+  return { path, createdAt: now.toISOString() };
 }
 
 export function shareBackup({ services }, backup) {

@@ -1,12 +1,12 @@
 import { countOtherStoresOnDay, hasDayWithStoreCount } from '../database/statisticsRepository';
 import { findNewAchievements, listAchievements } from '../domain/progress/achievements';
-import { computeProgress } from '../domain/progress/progress';
+import { selectProgress } from '../state/selectProgress';
 import { getDayKey } from '../domain/time/japanTime';
 import { reportEvent } from './diagnostics';
 import { saveVisit } from './saveVisit';
 
 function getProgress({ catalog, visits }) {
-  return computeProgress(catalog.getState().stores, visits.getState().statisticsByStoreId);
+  return selectProgress(catalog.getState().stores, visits.getState().statisticsByStoreId);
 }
 
 /** Returns the store count of the draft's day once it is saved, and how much of it is no record. */

@@ -3,6 +3,9 @@ import { AppError } from '../domain/errors/AppError';
 import { executeTransaction } from './executeTransaction';
 import { MIGRATIONS } from './migrations';
 
+// Enough for the indexes of 50,000 visits. SQLite allocates only the pages that it reads.
+const MAX_CACHE_KIB = 24_000;
+
 async function prepareSchema(connection, migrations) {
   const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
   if (version > migrations.length) {
@@ -11,7 +14,9 @@ async function prepareSchema(connection, migrations) {
       `Database user_version is ${version}, expected at most ${migrations.length}`
     );
   }
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  await connection.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${MAX_CACHE_KIB};`
+  );
   for (let index = version; index < migrations.length; index += 1) {
     await executeTransaction(connection, () =>
       connection.execAsync(`${migrations[index]}; PRAGMA user_version = ${index + 1};`)

@@ -26,18 +26,20 @@ export async function listVisitIds(connection) {
   return rows.map((row) => row.id);
 }
 
+function toColumnValues({ id, storeId, visitedAt, rating, comment, source, createdAt, updatedAt }) {
+  const commentKey = getSearchKey(comment);
+  return [id, storeId, visitedAt, rating, comment, commentKey, source, createdAt, updatedAt];
+}
+
 /** Inserts visits. An existing id is updated and keeps its `source` and `createdAt`. */
 export async function upsertVisits(connection, visits, storedAt) {
   for (let startIndex = 0; startIndex < visits.length; startIndex += UPSERT_BATCH_SIZE) {
-    const rows = visits
-      .slice(startIndex, startIndex + UPSERT_BATCH_SIZE)
-      .map((visit) => ({ ...visit, commentKey: getSearchKey(visit.comment) }));
+    const rows = visits.slice(startIndex, startIndex + UPSERT_BATCH_SIZE).map(toColumnValues);
     await connection.runAsync(
       `INSERT INTO visits (id, store_id, visited_at, rating, comment, comment_key, source,
          created_at, updated_at, stored_at)
-       SELECT value ->> 'id', value ->> 'storeId', value ->> 'visitedAt', value ->> 'rating',
-         value ->> 'comment', value ->> 'commentKey', value ->> 'source', value ->> 'createdAt',
-         value ->> 'updatedAt', ?
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+         value ->> 6, value ->> 7, value ->> 8, ?
        FROM json_each(?) WHERE true
        ON CONFLICT (id) DO UPDATE SET
          store_id = excluded.store_id, visited_at = excluded.visited_at, rating = excluded.rating,

@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { computeProgress } from '../domain/progress/progress';
+import { selectProgress } from '../state/selectProgress';
 import { useCatalogState, useVisitState } from '../providers/AppContextProvider';
 
 export function useStores() {
@@ -32,7 +31,5 @@ export function useHasVisits() {
 }
 
 export function useProgress() {
-  const stores = useStores();
-  const statisticsByStoreId = useStatisticsByStoreId();
-  return useMemo(() => computeProgress(stores, statisticsByStoreId), [stores, statisticsByStoreId]);
+  return selectProgress(useStores(), useStatisticsByStoreId());
 }

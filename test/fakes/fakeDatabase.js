@@ -6,8 +6,16 @@ function createConnection(sqlite) {
   async function getAllAsync(sql, parameters = []) {
     const statement = sqlite.prepare(sql, parameters);
     try {
+      // Like expo-sqlite, and unlike getAsObject, this reads the column names once.
+      const columnNames = statement.getColumnNames();
       const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
+      while (statement.step()) {
+        const row = {};
+        statement.get().forEach((value, index) => {
+          row[columnNames[index]] = value;
+        });
+        rows.push(row);
+      }
       return rows;
     } finally {
       statement.free();

@@ -1,11 +1,6 @@
+import { reserveStoreId } from '../catalog/reserveStoreId';
 import { storeSchema } from '../catalog/storeSchema';
 import { isRecord, toText } from './jsonValues';
-
-function findUnusedId(preferredId, usedIds) {
-  let id = preferredId;
-  for (let suffix = 1; usedIds.has(id); suffix += 1) id = `${preferredId}-imported-${suffix}`;
-  return id;
-}
 
 /** Maps each id to its record, or to null when the file gives that id to different stores. */
 function indexRecordsById(storeRecords) {
@@ -34,8 +29,7 @@ export function resolveStoreRecords(storeRecords, localStores, now) {
     const sourceId = toText(record?.sourceId);
     const store = localIdsBySourceId.has(sourceId) ? null : storeSchema.safeParse(record).data;
     if (store) {
-      const id = findUnusedId(store.id, usedIds);
-      usedIds.add(id);
+      const id = reserveStoreId(store, usedIds);
       localIdsBySourceId.set(sourceId, id);
       missingStores.push({ ...store, id, status: 'closed', updatedAt: now.toISOString() });
     }

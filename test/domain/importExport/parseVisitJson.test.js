@@ -78,8 +78,8 @@ describe('stores', () => {
     const result = parseExportFile({}, [createStore({ sourceId: '999' })]);
 
     expect(result).toMatchObject({
-      visits: [{ storeId: 'meguro-imported-1' }],
-      missingStores: [{ id: 'meguro-imported-1', sourceId: '100' }],
+      visits: [{ storeId: 'meguro:100' }],
+      missingStores: [{ id: 'meguro:100', sourceId: '100' }],
     });
   });
 
