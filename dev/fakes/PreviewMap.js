@@ -104,8 +104,10 @@ export default function PreviewMap({
     const map = createMap(containerRef.current);
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
-    map.once('style.load', () => setIsLoaded(true));
-    map.on('styleimagemissing', ({ id }) => map.addImage(id, drawGridImage(id)));
+    map.once('style.load', () => {
+      map.addImage('grid', drawGridImage());
+      setIsLoaded(true);
+    });
     map.on('moveend', (event) => handleMoveEnd(event));
     addPressListeners(map, {
       onPress: (event) => handlePress(event),

@@ -1,3 +1,4 @@
+import { LIGHT_COLORS } from '../../src/constants/theme';
 import gazetteer from '../../src/data/gazetteer.json';
 import { getSelectionShape, getUserPositionShape } from '../../src/services/map/mapFeatures';
 import {
@@ -43,10 +44,10 @@ function getLabelLayer(id, minzoom, color) {
   };
 }
 
-/** Returns one cell of the grid. The image's id is the colour of its lines. */
-export function drawGridImage(color) {
+/** Returns one cell of the grid, which the style refers to as the image `grid`. */
+export function drawGridImage() {
   const context = new OffscreenCanvas(GRID_CELL_PX, GRID_CELL_PX).getContext('2d');
-  context.strokeStyle = color;
+  context.strokeStyle = LIGHT_COLORS.accent;
   context.strokeRect(0, 0, GRID_CELL_PX, GRID_CELL_PX);
   return context.getImageData(0, 0, GRID_CELL_PX, GRID_CELL_PX);
 }
@@ -62,7 +63,7 @@ export function buildPreviewStyle({ colors, markers, selectedStoreId, userPositi
     id: 'grid',
     type: 'background',
     minzoom: 12,
-    paint: { 'background-pattern': colors.mapBorder, 'background-opacity': 0.5 },
+    paint: { 'background-pattern': 'grid', 'background-opacity': 0.16 },
   });
   addSource('stations', STATION_LABELS, [getLabelLayer('stations', 11.5, colors.accent)]);
   addSource('towns', TOWN_LABELS, [getLabelLayer('towns', 7, colors.textSecondary)]);

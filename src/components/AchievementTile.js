@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  title: { marginTop: 6 },
+  title: { flexGrow: 1, marginTop: 6 },
 });

@@ -17,7 +17,10 @@ export default function IconButton({
   style,
 }) {
   const { colors } = useTheme();
-  const floatingStyle = [FLOATING_SHADOW, { backgroundColor: colors.surface }];
+  const floatingStyle = [
+    FLOATING_SHADOW,
+    { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+  ];
   return (
     <Touchable
       aria-label={label}

@@ -42,5 +42,11 @@ export default function MissingCatalogCard({ isFloating = false }) {
 }
 
 const styles = StyleSheet.create({
-  card: { margin: SPACING.md, padding: SPACING.xl, borderRadius: RADII.sheet },
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 334,
+    padding: SPACING.xl,
+    borderRadius: RADII.sheet,
+  },
 });

@@ -18,7 +18,12 @@ export default function SegmentedControl({
   return (
     <View
       role="tablist"
-      style={[styles.track, { backgroundColor }, isFloating && FLOATING_SHADOW, style]}
+      style={[
+        styles.track,
+        { backgroundColor, borderColor: colors.border },
+        isFloating && FLOATING_SHADOW,
+        style,
+      ]}
     >
       {values.map((value) => {
         const isSelected = value === selectedValue;
@@ -49,7 +54,7 @@ export default function SegmentedControl({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADII.full },
+  track: { flexDirection: 'row', borderWidth: 1, borderRadius: RADII.full },
   target: {
     flexGrow: 1,
     flexShrink: 1,

@@ -375,11 +375,11 @@ export const en = {
       },
     },
     reasons: {
-      ambiguous_date: 'The date can be read two ways. Write it like 2024-03-01.',
+      ambiguous_date: 'The date can be read two ways. Write it like 2024/3/1.',
       comment_too_long: 'The comment is over {{maxLength}} characters',
       future_date: 'The date is in the future',
       invalid_comment: "The comment isn't readable text",
-      invalid_date: "The date isn't readable. Write it like 2024-03-01.",
+      invalid_date: "The date isn't readable. Write it like 2024/3/1.",
       invalid_id: 'The visit has no usable id',
       invalid_rating: "The rating isn't a whole number from 1 to 5",
       invalid_record: "This entry isn't a visit",

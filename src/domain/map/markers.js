@@ -1,9 +1,12 @@
 import { isOpen, matchesVisitFilter } from '../catalog/storeStatus';
 
-/** Returns a GeoJSON point for each open store that passes `markerFilter`. */
-export function buildMarkers(stores, statisticsByStoreId, markerFilter) {
+/** Returns a GeoJSON point for each open store that passes `markerFilter` or is `extraStoreId`. */
+export function buildMarkers(stores, statisticsByStoreId, markerFilter, extraStoreId = null) {
   const visibleStores = stores.filter(
-    (store) => isOpen(store) && matchesVisitFilter(markerFilter, statisticsByStoreId.has(store.id))
+    (store) =>
+      isOpen(store) &&
+      (store.id === extraStoreId ||
+        matchesVisitFilter(markerFilter, statisticsByStoreId.has(store.id)))
   );
   return buildFeatureCollection(visibleStores, statisticsByStoreId);
 }

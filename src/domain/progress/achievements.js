@@ -49,8 +49,6 @@ const ACHIEVEMENT_TYPES = [
   },
 ];
 
-export const ACHIEVEMENT_GROUPS = [...new Set(ACHIEVEMENT_TYPES.map(({ group }) => group))];
-
 /** An area without an open store has nothing to complete, so it has no achievement. */
 export function listAchievements(progress, maxDailyStoreCount) {
   const figures = { ...progress, maxDailyStoreCount };

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -10,13 +9,11 @@ import Animated, {
 import StoreStamp from '../../components/StoreStamp';
 import { layout } from '../../styles/layout';
 
-const MAX_STAMP_SIZE = 176;
 const START_DELAY_MS = 150;
 const SPRING_CONFIG = { mass: 1, damping: 18, stiffness: 240 };
 
 /** Reanimated skips the animation when the phone reduces motion. */
 export default function AnimatedStamp(stampProps) {
-  const size = Math.min(MAX_STAMP_SIZE, useWindowDimensions().height / 4.8);
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -33,7 +30,7 @@ export default function AnimatedStamp(stampProps) {
 
   return (
     <Animated.View style={[layout.centered, animatedStyle]}>
-      <StoreStamp {...stampProps} size={size} />
+      <StoreStamp {...stampProps} />
     </Animated.View>
   );
 }

@@ -5,11 +5,15 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { RADII, SPACING } from '../../constants/theme';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../providers/ThemeProvider';
 import { layout } from '../../styles/layout';
-import FirstVisitProgress from './FirstVisitProgress';
 import AnimatedStamp from './AnimatedStamp';
+import FirstVisitProgress from './FirstVisitProgress';
+
+const REGULAR_METRICS = { inset: SPACING.xl, stampSize: 176 };
+const SMALL_METRICS = { inset: 14, stampSize: 112 };
 
 function isFirstVisit({ statistics }) {
   return statistics.visitCount === 1;
@@ -43,6 +47,7 @@ export default function CelebrationCard({ celebration, onDone }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { store, statistics, progress, newAchievements } = celebration;
+  const { inset, stampSize } = useIsSmallScreen() ? SMALL_METRICS : REGULAR_METRICS;
   const backdropStyle = {
     backgroundColor: colors.scrim,
     paddingTop: insets.top,
@@ -51,9 +56,16 @@ export default function CelebrationCard({ celebration, onDone }) {
 
   return (
     <View role="dialog" style={[layout.overlay, styles.backdrop, backdropStyle]}>
-      <Card style={styles.card}>
-        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
-          <AnimatedStamp store={store} firstVisitedAt={statistics.firstVisitedAt} />
+      <Card style={[styles.card, { margin: inset }]}>
+        <ScrollView
+          style={styles.scroll}
+          contentContainerStyle={[styles.content, { padding: inset }]}
+        >
+          <AnimatedStamp
+            store={store}
+            firstVisitedAt={statistics.firstVisitedAt}
+            size={stampSize}
+          />
           <AppText variant="title" role="heading" style={layout.centeredText}>
             {t(isFirstVisit(celebration) ? 'celebration.newStore' : 'celebration.returnVisit')}
           </AppText>
@@ -62,7 +74,11 @@ export default function CelebrationCard({ celebration, onDone }) {
             <NewAchievement key={achievement.id} achievement={achievement} />
           ))}
         </ScrollView>
-        <Button label={t('common.done')} onPress={onDone} style={styles.doneButton} />
+        <Button
+          label={t('common.done')}
+          onPress={onDone}
+          style={[styles.doneButton, { margin: inset }]}
+        />
       </Card>
     </View>
   );
@@ -71,9 +87,9 @@ export default function CelebrationCard({ celebration, onDone }) {
 const styles = StyleSheet.create({
   backdrop: { justifyContent: 'center', pointerEvents: 'auto' },
   // The top margin leaves room for the toast.
-  card: { flexShrink: 1, margin: SPACING.xl, marginTop: 60, padding: 0, borderRadius: RADII.sheet },
+  card: { flexShrink: 1, marginTop: 60, padding: 0, borderRadius: RADII.sheet },
   scroll: { flexGrow: 0 },
-  content: { gap: 14, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  content: { gap: 14, paddingBottom: SPACING.xs },
   achievement: { gap: SPACING.md, padding: 10, borderRadius: RADII.card },
-  doneButton: { margin: SPACING.xl, marginTop: SPACING.md },
+  doneButton: { marginTop: SPACING.md },
 });

@@ -4,6 +4,7 @@ import Notice from '../../components/Notice';
 import TextButton from '../../components/TextButton';
 import { MAX_PHOTO_COUNT } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
+import { splitIntoRows } from '../../domain/collections/splitIntoRows';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useLocale } from '../../hooks/useLocale';
 import AddPhotoTile from './AddPhotoTile';
@@ -53,11 +54,14 @@ export default function PhotoField({
   return (
     <Field title={t('photos.title')} note={`${photos.length}/${MAX_PHOTO_COUNT}`}>
       <View style={styles.content}>
-        <GridRow
-          items={tiles}
-          columnCount={Math.max(tiles.length, MAX_PHOTO_COUNT)}
-          renderItem={(tile) => tile}
-        />
+        {splitIntoRows(tiles, MAX_PHOTO_COUNT).map((row, index) => (
+          <GridRow
+            key={index}
+            items={row}
+            columnCount={MAX_PHOTO_COUNT}
+            renderItem={(tile) => tile}
+          />
+        ))}
         {error && <PhotoErrorNotice error={error} />}
         {offeredDate && (
           <Notice

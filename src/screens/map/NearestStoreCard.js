@@ -7,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
 import { sortByDistance, suggestNearestStore } from '../../domain/map/nearbyStores';
 import { useStatisticsByStoreId, useStores } from '../../hooks/useCatalog';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useLocale } from '../../hooks/useLocale';
 import { useStoreNavigation } from '../../hooks/useStoreNavigation';
 import { useSessionState } from '../../providers/AppContextProvider';
@@ -28,12 +29,17 @@ function useNearestStore() {
 export default function NearestStoreCard({ onShowStore }) {
   const { t } = useLocale();
   const { openCheckIn } = useStoreNavigation();
+  const isSmallScreen = useIsSmallScreen();
   const nearest = useNearestStore();
   if (!nearest) return null;
 
   const { store, distanceMeters, isAtStore } = nearest;
   const buttonProps = isAtStore
-    ? { icon: 'cafe', label: t('checkIn.title'), onPress: () => openCheckIn(store) }
+    ? {
+        icon: isSmallScreen ? null : 'cafe',
+        label: t('checkIn.title'),
+        onPress: () => openCheckIn(store),
+      }
     : { variant: 'secondary', label: t('map.showStore'), onPress: () => onShowStore(store) };
 
   return (

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NavigationButton from '../../components/NavigationButton';
 import SearchField from '../../components/SearchField';
@@ -8,6 +8,7 @@ import { SCREEN_MARGIN, SPACING } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLocale } from '../../hooks/useLocale';
 import { useStoreNavigation } from '../../hooks/useStoreNavigation';
+import { useTheme } from '../../providers/ThemeProvider';
 import { layout } from '../../styles/layout';
 import PlaceResults from './PlaceResults';
 import { usePlaceSearch } from './usePlaceSearch';
@@ -18,6 +19,7 @@ import { usePlaceSearch } from './usePlaceSearch';
  */
 export default function PlaceSearch({ onFocus, onSelect, children }) {
   const { t } = useLocale();
+  const { colors } = useTheme();
   const { openStoreList } = useStoreNavigation();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const isFocused = useIsFocused();
@@ -45,6 +47,13 @@ export default function PlaceSearch({ onFocus, onSelect, children }) {
       behavior="padding"
       style={[layout.overlay, styles.container, { paddingTop }]}
     >
+      {response && (
+        <Pressable
+          accessible={false}
+          onPress={closeSearch}
+          style={[layout.overlay, styles.backdrop, { backgroundColor: colors.scrim }]}
+        />
+      )}
       <SearchField
         ref={fieldRef}
         isFloating
@@ -64,5 +73,6 @@ export default function PlaceSearch({ onFocus, onSelect, children }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { opacity: 0.6, pointerEvents: 'auto' },
   container: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
 });

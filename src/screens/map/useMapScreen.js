@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { reportError } from '../../actions/diagnostics';
 import { updateSettings } from '../../actions/settings';
 import { PLACE_ZOOM, STREET_ZOOM } from '../../constants/zoomLevels';
+import { matchesVisitFilter } from '../../domain/catalog/storeStatus';
 import { buildMarkers } from '../../domain/map/markers';
 import { useStatisticsByStoreId, useStores } from '../../hooks/useCatalog';
 import { useDebouncedCallback } from '../../hooks/useDebouncedCallback';
@@ -16,13 +17,19 @@ import { useMarkerSelection } from './useMarkerSelection';
 
 const CAMERA_WRITE_DELAY_MS = 500;
 
-function useMarkers() {
+function useMarkers(selectedStoreId) {
   const stores = useStores();
   const statisticsByStoreId = useStatisticsByStoreId();
   const markerFilter = useSettingsState((settings) => settings.markerFilter);
+  // Search can select a store that the filter hides. Other selections must not rebuild the markers.
+  const isSelectionHidden = !matchesVisitFilter(
+    markerFilter,
+    statisticsByStoreId.has(selectedStoreId)
+  );
+  const extraStoreId = isSelectionHidden ? selectedStoreId : null;
   return useMemo(
-    () => buildMarkers(stores, statisticsByStoreId, markerFilter),
-    [stores, statisticsByStoreId, markerFilter]
+    () => buildMarkers(stores, statisticsByStoreId, markerFilter, extraStoreId),
+    [stores, statisticsByStoreId, markerFilter, extraStoreId]
   );
 }
 
@@ -47,7 +54,8 @@ export function useMapScreen() {
   const navigation = useNavigation();
   const mapRef = useRef(null);
   const selection = useMarkerSelection(mapRef);
-  const markers = useMarkers();
+  const selectedStoreId = selection.visibleSheet === 'marker' ? selection.storeId : null;
+  const markers = useMarkers(selectedStoreId);
   const camera = usePersistedCamera();
   const [mapStyle] = useMapStyle();
   const userPosition = useSessionState((session) => session.position);
@@ -73,7 +81,7 @@ export function useMapScreen() {
     mapStyle,
     userPosition,
     isOffline,
-    selectedStoreId: selection.visibleSheet === 'marker' ? selection.storeId : null,
+    selectedStoreId,
     onMarkersPress: selection.handleMarkersPress,
     onPress: selection.handleMapPress,
     onLongPress: openManualCheckIn,

@@ -31,6 +31,8 @@ export function useMarkerSelection(mapRef) {
   const handleMarkersPress = useCallback(
     ({ storeIds, lat, lng, zoom }) => {
       if (storeIds.length === 1) {
+        // Centring keeps the marker clear of the sheet.
+        mapRef.current.moveCamera({ lat, lng });
         selectStore(storeIds[0]);
       } else if (zoom < MIN_CHOOSER_ZOOM) {
         closeSheet();
