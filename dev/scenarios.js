@@ -5,7 +5,15 @@ import { createFakeNetwork } from './fakes/fakeNetwork';
 import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
 import { createFakePlaceSearch } from './fakes/fakePlaceSearch';
 import { getSamplePosition } from './sample/sampleCatalog';
-import { createCompleteHistory, createSampleHistory } from './sample/sampleHistory';
+import {
+  createCompleteHistory,
+  createLargeHistory,
+  createSampleHistory,
+} from './sample/sampleHistory';
+
+function createAtStoreServices() {
+  return { location: createFakeLocation({ permission: 'granted', position: getSamplePosition() }) };
+}
 
 function createOfflineServices() {
   return {
@@ -25,11 +33,14 @@ export const SCENARIOS = {
   'at-store': {
     label: 'Standing at a store',
     createHistory: createSampleHistory,
-    createServices: () => ({
-      location: createFakeLocation({ permission: 'granted', position: getSamplePosition() }),
-    }),
+    createServices: createAtStoreServices,
   },
   complete: { label: 'Every store visited', createHistory: createCompleteHistory },
+  large: {
+    label: '50,000 visits',
+    createHistory: createLargeHistory,
+    createServices: createAtStoreServices,
+  },
   offline: { label: 'Offline first launch', createServices: createOfflineServices },
   'offline-later': {
     label: 'Offline with history',

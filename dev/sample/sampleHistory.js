@@ -26,7 +26,7 @@ const COMMENTS = [
   '',
 ];
 
-export function createSampleVisit(store, daysAgo, now, random) {
+function createSampleVisit(store, daysAgo, now, random) {
   const visitedAt = toJapanTime(now)
     .subtract(daysAgo, 'days')
     .startOf('day')
@@ -76,4 +76,13 @@ export function createCompleteHistory(stores, now) {
     ...createSampleHistory(stores, now),
     ...createTripVisits(stores, now, createRandom('all')),
   ];
+}
+
+/** Eight years of visits. Squaring gives a few stores many of them, as a real history has. */
+export function createLargeHistory(stores, now, { visitCount = 50_000, seed = 'large' } = {}) {
+  const random = createRandom(seed);
+  return Array.from({ length: visitCount }, () => {
+    const store = stores[Math.floor(random.getFraction() ** 2 * stores.length)];
+    return createSampleVisit(store, random.getInteger(1, 8 * 365), now, random);
+  });
 }

@@ -70,6 +70,11 @@ test('check-in', async ({ page, preview, captureScreen, scrollDown }) => {
   await captureScreen('store-visits');
   await preview.pressButton('photos.position', { number: 1, total: 2 });
   await captureScreen('photo-viewer');
+  await preview.openScenario('fresh');
+  await preview.openScreen('Review');
+  await captureScreen('review-one-visit');
+  await preview.selectTab('review.tabs.stamps');
+  await captureScreen('review-stamps-one-visit');
 });
 
 test('denied permissions', async ({ preview, captureScreen, scrollDown }) => {

@@ -16,6 +16,13 @@ const projects = ['en', 'ja'].flatMap((locale) =>
   )
 );
 
+for (const locale of ['en', 'ja']) {
+  projects.push({
+    name: `${locale}-large-text`,
+    use: { locale, fontScale: 1.3, viewport: { width: 320, height: 693 }, deviceScaleFactor: 2 },
+  });
+}
+
 module.exports = {
   ...baseConfig,
   testDir: '.',

@@ -27,7 +27,7 @@ function ArcText({ line: { fontSize, glyphs }, color }) {
       fontWeight="bold"
       kerning={0}
       // iOS would merge katakana words such as ビル into one square glyph.
-      fontVariantLigatures="none"
+      style={{ fontVariantLigatures: 'none' }}
     >
       {glyphs.map((glyph) => glyph.character).join('')}
     </Text>

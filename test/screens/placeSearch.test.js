@@ -9,6 +9,7 @@ import {
   pressButton,
   queryButton,
   renderApp,
+  selectTab,
   setOffline,
   user,
 } from '../support/renderApp';
@@ -121,4 +122,14 @@ describe('a slow reply', () => {
 
     expect(queryButton(/^奈良市/)).not.toBeOnTheScreen();
   });
+});
+
+test('shows the marker of a chosen store that the filter hides', async () => {
+  await renderApp();
+  await selectTab('Visited');
+  await enterText(FIELD_LABEL, '京都四条店');
+
+  await pressButton(/^京都四条店/);
+
+  expect(screen.getByLabelText('unvisited marker kyoto')).toBeOnTheScreen();
 });

@@ -84,6 +84,17 @@ describe('reading', () => {
     expect(await fileStorage.getFileSize('missing.txt')).toBeNull();
   });
 
+  test('getDirectorySize includes subdirectories', async () => {
+    await fileStorage.writeText('photos/ab/1.jpg', 'ABC');
+    await fileStorage.writeText('photos/cd/2.jpg', 'DE');
+
+    expect(await fileStorage.getDirectorySize('photos')).toBe(5);
+  });
+
+  test('getDirectorySize returns 0 for a missing directory', async () => {
+    expect(await fileStorage.getDirectorySize('photos')).toBe(0);
+  });
+
   test('readBytes returns the whole file', async () => {
     expect(await fileStorage.readBytes('a.txt')).toEqual(Uint8Array.of(65, 66, 67));
   });

@@ -38,6 +38,17 @@ describe('getPosition', () => {
     expect(await location.getPosition()).toEqual({ lat: 35.68, lng: 139.76, accuracyMeters: 12 });
   });
 
+  test("never opens Android's location settings dialog", async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
+
+    await location.getPosition();
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+      accuracy: 4,
+      mayShowUserSettingsDialog: false,
+    });
+  });
+
   test('requests a position when there is no recent one', async () => {
     Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
 

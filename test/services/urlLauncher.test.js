@@ -34,3 +34,11 @@ test('escapes the URL delimiters in a store name', async () => {
     expect.stringContaining('A%26B%20%231%20%28%E5%BA%97%29')
   );
 });
+
+test("opens the app's page of the system settings", async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+
+  await urlLauncher.openAppSettings();
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});

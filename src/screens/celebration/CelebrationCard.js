@@ -48,6 +48,7 @@ export default function CelebrationCard({ celebration, onDone }) {
   const insets = useSafeAreaInsets();
   const { store, statistics, progress, newAchievements } = celebration;
   const { inset, stampSize } = useIsSmallScreen() ? SMALL_METRICS : REGULAR_METRICS;
+  const marginStyle = { marginHorizontal: inset, marginBottom: inset };
   const backdropStyle = {
     backgroundColor: colors.scrim,
     paddingTop: insets.top,
@@ -56,10 +57,10 @@ export default function CelebrationCard({ celebration, onDone }) {
 
   return (
     <View role="dialog" style={[layout.overlay, styles.backdrop, backdropStyle]}>
-      <Card style={[styles.card, { margin: inset }]}>
+      <Card style={[styles.card, marginStyle]}>
         <ScrollView
           style={styles.scroll}
-          contentContainerStyle={[styles.content, { padding: inset }]}
+          contentContainerStyle={[styles.content, { paddingHorizontal: inset, paddingTop: inset }]}
         >
           <AnimatedStamp
             store={store}
@@ -77,7 +78,7 @@ export default function CelebrationCard({ celebration, onDone }) {
         <Button
           label={t('common.done')}
           onPress={onDone}
-          style={[styles.doneButton, { margin: inset }]}
+          style={[styles.doneButton, marginStyle]}
         />
       </Card>
     </View>

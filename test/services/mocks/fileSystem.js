@@ -34,6 +34,12 @@ export class Directory extends Entry {
     return [Paths.document.uri, Paths.cache.uri, ...directories].includes(this.uri);
   }
 
+  get size() {
+    if (!this.exists) return null;
+    const uris = [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    return uris.reduce((total, uri) => total + new File(uri).size, 0);
+  }
+
   create({ intermediates, idempotent } = {}) {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error(`${this.uri} already exists`);
