@@ -11,7 +11,7 @@ export default function ScreenHeader({ title, buttonType = 'back', children }) {
   return (
     <View style={[layout.row, styles.header, { marginTop: insets.top }]}>
       <NavigationButton type={buttonType} />
-      <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={layout.fill}>
+      <AppText variant="title" role="heading" maxFontSizeMultiplier={1.2} style={layout.fill}>
         {title}
       </AppText>
       {children}

@@ -6,8 +6,8 @@ import AppText from './AppText';
 /** A serif heading, followed by a `note` or by a button in `children`. */
 export default function SectionHeading({ title, note, children }) {
   return (
-    <View style={[layout.row, styles.heading]}>
-      <AppText variant="heading" role="heading" style={layout.fill}>
+    <View style={[layout.wrappedRow, styles.heading]}>
+      <AppText variant="heading" role="heading" style={layout.shrink}>
         {title}
       </AppText>
       {note && (
@@ -21,5 +21,10 @@ export default function SectionHeading({ title, note, children }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: MIN_TARGET_SIZE, marginTop: SPACING.md },
+  heading: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    marginTop: SPACING.md,
+  },
 });

@@ -41,6 +41,7 @@ export default function SegmentedControl({
                 variant="control"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
               >
                 {getLabel(value)}
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '28%',
+    minWidth: 56,
     height: MIN_TARGET_SIZE,
     padding: SPACING.xs,
   },

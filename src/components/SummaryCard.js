@@ -26,11 +26,11 @@ export default function SummaryCard({ national, isCompact = false, children }) {
           <AppText variant={isCompact ? 'title' : 'display'} color="onSummarySurface">
             {formatNumber(national.visitedCount)}
           </AppText>
-          <AppText color="onSummarySecondary" style={styles.total}>
+          <AppText color="onSummarySecondary">
             / {t('units.stores', { count: national.openCount })}
           </AppText>
           {!isCompact && (
-            <AppText variant="heading" color="onSummaryAccent">
+            <AppText variant="heading" color="onSummaryAccent" style={styles.percentage}>
               {`${formatNumber(getVisitedPercentage(national))}%`}
             </AppText>
           )}
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginBottom: SPACING.sm,
   },
-  total: { flexGrow: 1 },
+  percentage: { marginLeft: 'auto' },
 });

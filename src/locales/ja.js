@@ -372,7 +372,7 @@ export const ja = {
     },
   },
   about: {
-    title: 'このアプリについて',
+    title: 'アプリ情報',
     disclaimer: '非公式のファンアプリです。チェーンの運営会社とは関係ありません。',
     version: 'バージョン {{version}}',
     privacy: {

@@ -6,6 +6,7 @@ import { MAX_PHOTO_COUNT } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { splitIntoRows } from '../../domain/collections/splitIntoRows';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useLocale } from '../../hooks/useLocale';
 import AddPhotoTile from './AddPhotoTile';
 import DraftPhotoTile from './DraftPhotoTile';
@@ -38,6 +39,7 @@ export default function PhotoField({
   onAcceptDate,
 }) {
   const { t, formatDate } = useLocale();
+  const isSmallScreen = useIsSmallScreen();
 
   const tiles = photos.map((photo, index) => (
     <DraftPhotoTile key={photo.id} photo={photo} number={index + 1} onRemove={onRemove} />
@@ -51,16 +53,14 @@ export default function PhotoField({
     );
   }
 
+  // Three photos and the two buttons make five tiles, which fit one row except on a small screen.
+  const columnCount = isSmallScreen ? MAX_PHOTO_COUNT : Math.max(tiles.length, MAX_PHOTO_COUNT);
+
   return (
     <Field title={t('photos.title')} note={`${photos.length}/${MAX_PHOTO_COUNT}`}>
       <View style={styles.content}>
-        {splitIntoRows(tiles, MAX_PHOTO_COUNT).map((row, index) => (
-          <GridRow
-            key={index}
-            items={row}
-            columnCount={MAX_PHOTO_COUNT}
-            renderItem={(tile) => tile}
-          />
+        {splitIntoRows(tiles, columnCount).map((row, index) => (
+          <GridRow key={index} items={row} columnCount={columnCount} renderItem={(tile) => tile} />
         ))}
         {error && <PhotoErrorNotice error={error} />}
         {offeredDate && (

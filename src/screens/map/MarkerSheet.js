@@ -51,7 +51,7 @@ function StoreSummary({ store }) {
           variant="secondary"
           label={t('store.details')}
           onPress={() => openStoreDetail(store)}
-          style={layout.fill}
+          style={styles.detailsButton}
         />
         <Button
           icon="cafe"
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xs },
   text: { flex: 1, gap: 2 },
   visitSummary: { flexDirection: 'row', marginTop: SPACING.xs },
-  checkInButton: { flex: 1.8 },
+  detailsButton: { flexGrow: 1 },
+  checkInButton: { flexGrow: 2, flexShrink: 1 },
 });

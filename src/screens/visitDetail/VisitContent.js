@@ -53,8 +53,8 @@ export default function VisitContent({ visit }) {
       </StoreCard>
       <Card style={styles.group}>
         <AppText variant="heading">{formatDate(visit.visitedAt, 'weekdayDate')}</AppText>
-        <View style={layout.row}>
-          <AppText variant="secondaryStrong" color="accent" style={layout.fill}>
+        <View style={[layout.wrappedRow, styles.details]}>
+          <AppText variant="secondaryStrong" color="accent">
             {`${formatDate(visit.visitedAt, 'time')} · ${t(`visit.sources.${visit.source}`)}`}
           </AppText>
           <RatingStars rating={visit.rating} size={20} />
@@ -67,5 +67,6 @@ export default function VisitContent({ visit }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  details: { justifyContent: 'space-between' },
   stamp: { height: 208, borderRadius: RADII.card },
 });

@@ -23,7 +23,7 @@ export default function CalendarHeader({ monthKey, maxMonthKey, onChange }) {
 
   return (
     <View style={styles.header}>
-      <View style={layout.row}>
+      <View style={styles.titleRow}>
         <IconButton
           icon="chevron-back"
           label={t('calendar.previousMonth')}
@@ -70,6 +70,7 @@ export default function CalendarHeader({ monthKey, maxMonthKey, onChange }) {
 const styles = StyleSheet.create({
   // The same padding as the library's grid, so that the columns line up.
   header: { paddingHorizontal: 5 },
+  titleRow: { flexDirection: 'row' },
   title: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   weekdays: { flexDirection: 'row', paddingBottom: 2 },
 });
