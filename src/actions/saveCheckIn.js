@@ -1,5 +1,9 @@
 import { countOtherStoresOnDay, hasDayWithStoreCount } from '../database/statisticsRepository';
-import { findNewAchievements, listAchievements } from '../domain/progress/achievements';
+import {
+  DAILY_STORE_TARGET,
+  findNewAchievements,
+  listAchievements,
+} from '../domain/progress/achievements';
 import { selectProgress } from '../state/selectProgress';
 import { getDayKey } from '../domain/time/japanTime';
 import { reportEvent } from './diagnostics';
@@ -9,23 +13,25 @@ function getProgress({ catalog, visits }) {
   return selectProgress(catalog.getState().stores, visits.getState().statisticsByStoreId);
 }
 
-/** Returns the store count of the draft's day once it is saved, and how much of it is no record. */
-async function getDailyStoreCounts(connection, { visitedAt, storeId }) {
-  const count = (await countOtherStoresOnDay(connection, getDayKey(visitedAt), storeId)) + 1;
-  const isRecord = !(await hasDayWithStoreCount(connection, count));
-  return { count, previousCount: isRecord ? count - 1 : count };
+/** Returns whether saving the draft makes its day the first with DAILY_STORE_TARGET stores. */
+async function reachesDailyTarget(connection, { visitedAt, storeId }) {
+  const storeCount = (await countOtherStoresOnDay(connection, getDayKey(visitedAt), storeId)) + 1;
+  return storeCount === DAILY_STORE_TARGET && !(await hasDayWithStoreCount(connection, storeCount));
 }
 
 /** Saves a new visit and starts its celebration. */
 export async function saveCheckIn(context, draft) {
   const { database, state } = context;
-  const daily = await database.runQuery((connection) => getDailyStoreCounts(connection, draft));
-  const previousAchievements = listAchievements(getProgress(state), daily.previousCount);
+  const isDailyTargetReached = await database.runQuery((connection) =>
+    reachesDailyTarget(connection, draft)
+  );
+  // Only a change matters here, so the daily figure is 0 unless this visit reaches the target.
+  const previousAchievements = listAchievements(getProgress(state), 0);
 
   await saveVisit(context, draft);
 
   const progress = getProgress(state);
-  const achievements = listAchievements(progress, daily.count);
+  const achievements = listAchievements(progress, isDailyTargetReached ? DAILY_STORE_TARGET : 0);
   state.session.setState({
     celebration: {
       visitId: draft.id,

@@ -26,6 +26,10 @@ export function useStoreStatistics(storeId) {
   return useVisitState((visits) => visits.statisticsByStoreId.get(storeId));
 }
 
+export function useVisitedStoreIds() {
+  return useVisitState((visits) => visits.visitedStoreIds);
+}
+
 export function useHasVisits() {
   return useVisitState((visits) => visits.statisticsByStoreId.size > 0);
 }

@@ -13,7 +13,11 @@ export function createAppState({ stores, sync, statistics, settings }) {
   return {
     catalog: createStore(() => ({ ...indexStores(stores), sync })),
     // `revision` increases with every change to the visits, which makes open screens query again.
-    visits: createStore(() => ({ statisticsByStoreId: indexStatistics(statistics), revision: 0 })),
+    visits: createStore(() => ({
+      statisticsByStoreId: indexStatistics(statistics),
+      visitedStoreIds: new Set(statistics.map((row) => row.storeId)),
+      revision: 0,
+    })),
     settings: createStore(() => settings),
     session: createStore(() => ({
       isOffline: false,
@@ -34,6 +38,13 @@ export function updateStatistics(state, storeIds, statistics) {
     const statisticsByStoreId = new Map(previous.statisticsByStoreId);
     for (const storeId of storeIds) statisticsByStoreId.delete(storeId);
     for (const row of statistics) statisticsByStoreId.set(row.storeId, row);
-    return { statisticsByStoreId, revision: previous.revision + 1 };
+    // An unchanged set keeps its identity, so that a return visit does not rebuild the markers.
+    const hasSameStores =
+      statisticsByStoreId.size === previous.visitedStoreIds.size &&
+      statistics.every((row) => previous.visitedStoreIds.has(row.storeId));
+    const visitedStoreIds = hasSameStores
+      ? previous.visitedStoreIds
+      : new Set(statisticsByStoreId.keys());
+    return { statisticsByStoreId, visitedStoreIds, revision: previous.revision + 1 };
   });
 }

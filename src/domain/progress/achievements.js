@@ -1,3 +1,5 @@
+export const DAILY_STORE_TARGET = 5;
+
 function listMilestones(count, targetCounts) {
   return targetCounts.map((targetCount) => ({ subject: targetCount, count, targetCount }));
 }
@@ -32,7 +34,7 @@ const ACHIEVEMENT_TYPES = [
     type: 'storesInDay',
     group: 'travel',
     icon: 'footsteps',
-    listGoals: ({ maxDailyStoreCount }) => listMilestones(maxDailyStoreCount, [5]),
+    listGoals: ({ maxDailyStoreCount }) => listMilestones(maxDailyStoreCount, [DAILY_STORE_TARGET]),
   },
   {
     type: 'regionCompleted',

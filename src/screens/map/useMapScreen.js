@@ -5,7 +5,7 @@ import { updateSettings } from '../../actions/settings';
 import { PLACE_ZOOM, STREET_ZOOM } from '../../constants/zoomLevels';
 import { matchesVisitFilter } from '../../domain/catalog/storeStatus';
 import { buildMarkers } from '../../domain/map/markers';
-import { useStatisticsByStoreId, useStores } from '../../hooks/useCatalog';
+import { useVisitedStoreIds, useStores } from '../../hooks/useCatalog';
 import { useDebouncedCallback } from '../../hooks/useDebouncedCallback';
 import { useMapStyle } from '../../hooks/useMapStyle';
 import {
@@ -19,17 +19,14 @@ const CAMERA_WRITE_DELAY_MS = 500;
 
 function useMarkers(selectedStoreId) {
   const stores = useStores();
-  const statisticsByStoreId = useStatisticsByStoreId();
+  const visitedStoreIds = useVisitedStoreIds();
   const markerFilter = useSettingsState((settings) => settings.markerFilter);
   // Search can select a store that the filter hides. Other selections must not rebuild the markers.
-  const isSelectionHidden = !matchesVisitFilter(
-    markerFilter,
-    statisticsByStoreId.has(selectedStoreId)
-  );
+  const isSelectionHidden = !matchesVisitFilter(markerFilter, visitedStoreIds.has(selectedStoreId));
   const extraStoreId = isSelectionHidden ? selectedStoreId : null;
   return useMemo(
-    () => buildMarkers(stores, statisticsByStoreId, markerFilter, extraStoreId),
-    [stores, statisticsByStoreId, markerFilter, extraStoreId]
+    () => buildMarkers(stores, visitedStoreIds, markerFilter, extraStoreId),
+    [stores, visitedStoreIds, markerFilter, extraStoreId]
   );
 }
 

@@ -5,7 +5,7 @@ import TextButton from '../../components/TextButton';
 import { STREET_ZOOM } from '../../constants/zoomLevels';
 import { buildFeatureCollection } from '../../domain/map/markers';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { useStatisticsByStoreId } from '../../hooks/useCatalog';
+import { useVisitedStoreIds } from '../../hooks/useCatalog';
 import { useLocale } from '../../hooks/useLocale';
 import { useMapStyle } from '../../hooks/useMapStyle';
 import { useServices, useSessionState } from '../../providers/AppContextProvider';
@@ -16,10 +16,10 @@ export default function StoreLocationCard({ store }) {
   const { StoreMap, urlLauncher } = useServices();
   const [mapStyle] = useMapStyle();
   const isOffline = useSessionState((session) => session.isOffline);
-  const statisticsByStoreId = useStatisticsByStoreId();
+  const visitedStoreIds = useVisitedStoreIds();
   const markers = useMemo(
-    () => buildFeatureCollection([store], statisticsByStoreId),
-    [store, statisticsByStoreId]
+    () => buildFeatureCollection([store], visitedStoreIds),
+    [store, visitedStoreIds]
   );
   const camera = useMemo(() => ({ lat: store.lat, lng: store.lng, zoom: STREET_ZOOM }), [store]);
   const [openDirections] = useBusyAction('link_failed', () => urlLauncher.openDirections(store));

@@ -1,22 +1,21 @@
 import { buildMarkers } from '../../../src/domain/map/markers';
 import { buildStore } from '../../support/fixtures';
-import { buildStatistics } from '../../support/statistics';
 
 const STORES = [buildStore('a'), buildStore('b'), buildStore('closed', { status: 'closed' })];
-const STATISTICS = buildStatistics(['a', 'closed']);
+const VISITED_STORE_IDS = new Set(['a', 'closed']);
 
 test.each([
   ['all', ['a', 'b']],
   ['visited', ['a']],
   ['unvisited', ['b']],
 ])('the %s filter marks the open stores %j', (filter, expectedIds) => {
-  const { features } = buildMarkers(STORES, STATISTICS, filter);
+  const { features } = buildMarkers(STORES, VISITED_STORE_IDS, filter);
 
   expect(features.map(({ properties }) => properties.storeId)).toEqual(expectedIds);
 });
 
 test('a marker is a GeoJSON point with the longitude first', () => {
-  expect(buildMarkers(STORES, STATISTICS, 'visited').features).toEqual([
+  expect(buildMarkers(STORES, VISITED_STORE_IDS, 'visited').features).toEqual([
     {
       type: 'Feature',
       properties: { storeId: 'a', isVisited: true },
