@@ -64,8 +64,8 @@ test('saving and deleting a visit scan no table', async () => {
   expect(listScans(steps)).toEqual([]);
 });
 
-test('a check-in scans only visits_by_day', async () => {
+test('a check-in scans no table', async () => {
   const steps = await explainOperation(async () => saveCheckIn(context, await buildDraft(context)));
 
-  expect(listScans(steps)).toEqual(['SCAN visits USING INDEX visits_by_day']);
+  expect(listScans(steps)).toEqual([]);
 });

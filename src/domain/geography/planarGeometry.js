@@ -8,7 +8,7 @@ export function projectRing(ring, referenceLat) {
   return ring.map(([lng, lat]) => [lng * lngScale, -lat]);
 }
 
-export function getBoundingBox(points) {
+function getBoundingBox(points) {
   const xValues = points.map((point) => point[0]);
   const yValues = points.map((point) => point[1]);
   return {

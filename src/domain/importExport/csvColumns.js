@@ -3,7 +3,8 @@ import { getSearchKey } from '../search/searchKey';
 
 export const REQUIRED_COLUMNS = ['store', 'date'];
 
-// When a file has several headers of one column, the earliest in its list is used.
+// When a file has several headers of one column, the earliest in its list is used. Comments are the
+// exception: all of their columns are read.
 const HEADERS_BY_COLUMN = {
   store: [
     ...['店舗名', '店舗名称', '店名', '訪問店舗', '訪問店', '支店名', '店舗', 'お店', 'お店の名前'],
@@ -41,6 +42,11 @@ export function findColumnIndexes(cells) {
     if (headerKey) columnIndexes[column] = cellKeys.indexOf(headerKey);
   }
   return columnIndexes;
+}
+
+export function findCommentIndexes(cells) {
+  const { headerKeys } = COLUMNS.find(({ column }) => column === 'comment');
+  return [...cells.keys()].filter((index) => headerKeys.includes(getHeaderKey(cells[index])));
 }
 
 /** Throws when a header in use is repeated, since reading one of its columns would lose the other. */

@@ -1,4 +1,4 @@
-import { splitInstant } from './splitInstant';
+import { splitInstant } from '../time/splitInstant';
 
 function getMatchKeys({ storeId, visitedAt }) {
   const { dayIndex, minuteOfDay } = splitInstant(visitedAt);

@@ -1,5 +1,6 @@
 import { AppError } from '../errors/AppError';
 import { findPrefectureCode } from '../geography/prefectures';
+import { hasTimeOfDay } from '../time/splitInstant';
 import { createVisitSchema } from '../visits/visitSchema';
 import { createRejectedRow } from './createRejectedRow';
 import { decodeText } from './decodeText';
@@ -8,7 +9,6 @@ import { parseDateColumn } from './parseDateColumn';
 import { parseRating } from './parseRating';
 import { parseTimeOfDay } from './parseTimeOfDay';
 import { readCsvRows } from './readCsvRows';
-import { splitInstant } from './splitInstant';
 import { buildStoreNameIndex, matchStoreName } from './storeNameMatching';
 
 const NO_TIME = /^([-－‐–—―−ー]*|n\/a|なし|不明)$/i;
@@ -19,11 +19,6 @@ function assertPlainText(text) {
   if (CONTROL_CHARACTERS.some((character) => text.includes(character))) {
     throw new AppError('not_text', 'text contains a control character (U+0000–U+0007 or U+001B)');
   }
-}
-
-/** 00:00 counts as no time, because spreadsheets write it for a date that has none. */
-function hasTimeOfDay(instant) {
-  return splitInstant(instant).minuteOfDay !== 0;
 }
 
 /** Adds the time column to a date that has no time. Returns null when `timeText` is invalid. */

@@ -1,6 +1,11 @@
 import Papa from 'papaparse';
 import { AppError } from '../errors/AppError';
-import { assertUniqueHeaders, findColumnIndexes, REQUIRED_COLUMNS } from './csvColumns';
+import {
+  assertUniqueHeaders,
+  findColumnIndexes,
+  findCommentIndexes,
+  REQUIRED_COLUMNS,
+} from './csvColumns';
 import { assertVisitCount } from './importLimits';
 
 const DELIMITERS = [',', '\t', ';', '|'];
@@ -42,7 +47,7 @@ function findHeader(text) {
       details: { columns },
     });
   }
-  return header;
+  return { ...header, commentIndexes: findCommentIndexes(header.cells) };
 }
 
 function createRow(rowNumber, cells, header) {
@@ -54,7 +59,10 @@ function createRow(rowNumber, cells, header) {
     time: getCell('time'),
     prefecture: getCell('prefecture'),
     rating: getCell('rating'),
-    comment: getCell('comment'),
+    comment: header.commentIndexes
+      .map((index) => cells[index]?.trim())
+      .filter(Boolean)
+      .join('\n'),
     excessCell: cells.slice(header.cells.length).find((cell) => cell.trim() !== ''),
   };
 }

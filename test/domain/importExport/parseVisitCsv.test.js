@@ -157,6 +157,16 @@ describe('refused files', () => {
     );
   });
 
+  test('joins the text of every comment column', () => {
+    const { visits } = parseCsvLines([
+      '店舗名,訪問日,メモ,備考',
+      '目黒店,2024/3/1,ラテ,雨',
+      '目黒店,2024/3/2,,晴れ',
+    ]);
+
+    expect(visits.map((visit) => visit.comment)).toEqual(['ラテ\n雨', '晴れ']);
+  });
+
   test('refuses two columns with one header', () => {
     expect(() => parseCsvLines(['店舗名,訪問日,訪問日', '目黒店,2024/3/1,2024/3/2'])).toThrow(
       matchAppError('duplicate_columns', { header: '訪問日' })
