@@ -35,7 +35,7 @@ function createScopedSettingsStorage(storageName) {
 
 export async function createPreviewServices(scenarioName) {
   const { isPersistent, createHistory, createServices } = SCENARIOS[scenarioName];
-  // The stores of a real feed must not meet those of the sample catalog.
+  // A real feed has its own storage, because a sync would refuse it over the sample catalog.
   const storageName = isPersistent ? `${scenarioName}-${CATALOG_URL ? 'feed' : 'sample'}` : null;
 
   const services = {

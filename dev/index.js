@@ -5,6 +5,7 @@ import { LogBox } from 'react-native';
 import App from '../App';
 import { createPreviewServices } from './createPreviewServices';
 import PhoneFrame from './PhoneFrame';
+import './preview.css';
 
 const MAX_PHONE_WIDTH = 600;
 const DEFAULT_SCENARIO = process.env.EXPO_PUBLIC_CATALOG_URL ? 'fresh' : 'sample';

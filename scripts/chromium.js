@@ -22,7 +22,7 @@ function findChromium() {
   );
 }
 
-/** Returns Playwright launch options for the Chromium that is installed on this machine. */
+/** Returns Playwright launch options for the Chromium found through CHROMIUM_PATH or PATH. */
 function getChromiumLaunchOptions() {
   return { executablePath: findChromium(), args: LAUNCH_ARGUMENTS };
 }

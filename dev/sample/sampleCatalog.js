@@ -29,6 +29,7 @@ const NAME_SUFFIXES = [
   'モール店',
 ];
 const LONG_NAME_SUFFIX = ' ティー＆カフェ グランドセントラルタワー アネックス２階店';
+const CLOSED_STORE_INTERVAL = 97;
 const MAX_OFFSET_DEGREES = 0.002;
 
 function getSquaredDistance(first, second) {
@@ -76,6 +77,7 @@ export function createSampleCatalog(seed = 'sample') {
     (store, index) => ({
       ...store,
       sourceId: `${seed}-${index + 1}`,
+      status: (index + 1) % CLOSED_STORE_INTERVAL === 0 ? 'closed' : 'open',
       officialUrl: `https://example.com/stores/${index + 1}`,
     })
   );

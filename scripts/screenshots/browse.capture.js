@@ -1,3 +1,4 @@
+import { createSampleCatalog } from '../../dev/sample/sampleCatalog';
 import { test } from './fixtures';
 
 test('search', async ({ page, preview, captureScreen, scrollDown }) => {
@@ -13,6 +14,14 @@ test('search', async ({ page, preview, captureScreen, scrollDown }) => {
   await preview.pressButton('common.back');
   await page.getByRole('searchbox').fill('zzzz');
   await captureScreen('search-no-results');
+  const { name } = createSampleCatalog().find((store) => store.status === 'closed');
+  await page.getByRole('searchbox').fill(name);
+  await captureScreen('search-only-closed');
+  await preview.pressButton('search.showClosed', { count: 1 });
+  await captureScreen('search-closed');
+  await page.getByRole('button', { name }).click();
+  await captureScreen('store-closed');
+  await preview.pressButton('common.back');
   await preview.selectTab('search.tabs.prefectures');
   await page.waitForTimeout(500);
   await scrollDown(1000);

@@ -36,3 +36,18 @@ test('shows the app at phone size in a wide window', async ({ page }) => {
     390
   );
 });
+
+test("keeps History's scroll position while another screen is open", async ({ page, preview }) => {
+  await preview.openScenario('at-store');
+  await preview.openScreen('History');
+  const list = page.getByTestId('visit-list');
+  await expect(list.getByRole('button').first()).toBeVisible();
+  await list.hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(list).toHaveJSProperty('scrollTop', 3000);
+
+  await preview.openScreen('Settings');
+  await preview.openScreen('History');
+
+  await expect(list).toHaveJSProperty('scrollTop', 3000);
+});
