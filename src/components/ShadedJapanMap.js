@@ -7,7 +7,7 @@ import { layout } from '../styles/layout';
 import AppText from './AppText';
 import JapanProgressMap from './JapanProgressMap';
 
-/** Japan shaded by each prefecture's progress, with a legend. */
+/** Fills each prefecture with the colour of its progress level, and explains the colours. */
 export default function ShadedJapanMap({ progress, selectedCode, onSelect }) {
   const { t } = useLocale();
   const { colors } = useTheme();

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
 import { getVisitedFraction, getVisitedPercentage } from '../domain/progress/progress';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../providers/ThemeProvider';
@@ -47,7 +47,13 @@ export default function SummaryCard({ national, isCompact = false, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: SPACING.lg, borderWidth: 1, borderRadius: 20, overflow: 'hidden' },
+  card: {
+    gap: 14,
+    padding: SPACING.lg,
+    borderWidth: 1,
+    borderRadius: RADII.largeCard,
+    overflow: 'hidden',
+  },
   circle: { position: 'absolute', top: -80, right: -48, width: 188, height: 188, borderRadius: 94 },
   figures: {
     flexDirection: 'row',

@@ -29,7 +29,6 @@ export const LIGHT_COLORS = {
   borderStrong: '#cdb298',
   textPrimary: '#24160f',
   textSecondary: '#6f5a4b',
-  textDisabled: '#b0a195',
   accent: '#8f5e3b',
   primary: '#2f1d14',
   onPrimary: '#fff9f1',
@@ -59,7 +58,6 @@ export const DARK_COLORS = {
   borderStrong: '#6b5140',
   textPrimary: '#f8eee3',
   textSecondary: '#c4ae9b',
-  textDisabled: '#726052',
   accent: '#d9a06b',
   primary: '#f0dcc8',
   onPrimary: '#24160f',
@@ -102,10 +100,10 @@ export const CONFETTI_COLORS = ['#62b986', '#d18b4a', '#e0b654', '#fff4ea'];
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const SCREEN_MARGIN = SPACING.lg;
-export const RADII = { photo: 12, card: 16, sheet: 26, full: 999 };
+export const RADII = { photo: 12, card: 16, largeCard: 20, sheet: 26, full: 999 };
 export const MIN_TARGET_SIZE = 44;
 
-/** Only for elements that float over the map or a photo. */
+/** Separates a control from the map or the photo behind it. Cards in a list have no shadow. */
 export const FLOATING_SHADOW = { boxShadow: '0 3px 12px rgba(36, 22, 15, 0.18)' };
 
 export const SERIF_FONT_FAMILY = 'PlayfairDisplay_700Bold';

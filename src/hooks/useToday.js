@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { getDayKey } from '../domain/time/japanTime';
+import { getDayKey, getMonthKey, getPeriodStart } from '../domain/time/japanTime';
 import { useServices } from '../providers/AppContextProvider';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -11,5 +11,5 @@ export function useToday() {
   const refreshDayKey = useCallback(() => setDayKey(getDayKey(clock.getNow())), [clock]);
   useFocusEffect(refreshDayKey);
   useForegroundEffect(refreshDayKey);
-  return { dayKey, monthKey: dayKey.slice(0, 'YYYY-MM'.length) };
+  return { dayKey, monthKey: getMonthKey(getPeriodStart(dayKey)), yearKey: dayKey.split('-')[0] };
 }

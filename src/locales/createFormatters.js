@@ -3,6 +3,7 @@ import 'moment/locale/ja';
 import { getErrorCode } from '../domain/errors/AppError';
 import { getPrefecture } from '../domain/geography/prefectures';
 import { getPeriodStart, toJapanTime } from '../domain/time/japanTime';
+import { hasTimeOfDay } from '../domain/time/splitInstant';
 
 // Importing a locale makes it the global default.
 moment.locale('en');
@@ -13,6 +14,11 @@ export function createFormatters(t, language) {
     return toJapanTime(instant)
       .locale(language)
       .format(t(`dateFormats.${formatName}`));
+  }
+
+  /** Returns "14:20 · detail", or only `detail` for a visit that was imported without a time. */
+  function formatTimeAndDetail(visitedAt, detail) {
+    return hasTimeOfDay(visitedAt) ? `${formatDate(visitedAt, 'time')} · ${detail}` : detail;
   }
 
   function formatDistance(distanceMeters) {
@@ -38,6 +44,8 @@ export function createFormatters(t, language) {
     formatPrefecture,
     formatDate,
     formatDistance,
+    formatTimeAndDetail,
+    formatVisitDate: (instant) => formatDate(instant, hasTimeOfDay(instant) ? 'dateTime' : 'date'),
     formatPeriod: (periodKey, formatName) => formatDate(getPeriodStart(periodKey), formatName),
     formatNumber: (value) => t('units.number', { value }),
     /** Returns the sentence for the error's code, or that of `fallbackKey` if it has none. */

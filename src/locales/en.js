@@ -129,6 +129,8 @@ export const en = {
     noResultsHint: 'Try fewer words, or part of the name in Japanese.',
     placeholder: 'Name or address',
     prefecture: 'Prefecture',
+    showClosed_one: 'Show {{count}} closed store',
+    showClosed_other: 'Show {{count, number}} closed stores',
     sortTitle: 'Sort by',
     sorts: {
       name: 'Name',
@@ -467,7 +469,7 @@ export const en = {
     offline: 'Search needs a connection',
     too_many_visits:
       'This file is over the limit of {{maxVisitCount, number}} visits. Split it and import each part.',
-    unclosed_quote: 'Row {{rowNumber}} has a quotation mark that is never closed.',
+    unclosed_quote: 'Row {{rowNumber}} has a misplaced or unclosed quotation mark.',
     unknown_format: "This file isn't a Mameguri backup or export.",
     unreadable_photo: "A photo couldn't be read. You can still save the visit.",
     workbook_file: 'This is a spreadsheet workbook. Save it as CSV, then import that file.',

@@ -122,6 +122,7 @@ export const ja = {
     noResultsHint: 'キーワードを減らすか、条件を変えてお試しください。',
     placeholder: '店舗名・住所',
     prefecture: '都道府県',
+    showClosed: '閉店した{{count, number}}店舗を表示',
     sortTitle: '並び順',
     sorts: {
       name: '名前順',
@@ -446,7 +447,7 @@ export const ja = {
     offline: '検索には接続が必要です',
     too_many_visits:
       '上限の{{maxVisitCount, number}}件を超えています。ファイルを分けて取り込んでください。',
-    unclosed_quote: '{{rowNumber}}行目の引用符（"）が閉じられていません。',
+    unclosed_quote: '{{rowNumber}}行目の引用符（"）の位置が正しくないか、閉じられていません。',
     unknown_format: 'まめぐりで作成したファイルではありません。',
     unreadable_photo: '読み込めない写真がありました。記録はこのまま保存できます。',
     workbook_file: '表計算ソフトのファイルです。CSV形式で保存してから取り込んでください。',

@@ -56,8 +56,8 @@ describe('cards', () => {
   test('lists the newest visit first', () => {
     expect(listRowLabels(/店,/)).toEqual([
       '渋谷坂上店, Sat, Jan 2, 4 stars',
-      '京都四条店, Thu, Dec 24, 4 stars, 抹茶ラテ',
-      '富山運河公園店, Tue, Dec 1, 5 stars',
+      '京都四条店, Thu, Dec 24, 2026, 4 stars, 抹茶ラテ',
+      '富山運河公園店, Tue, Dec 1, 2026, 5 stars',
     ]);
   });
 
@@ -92,7 +92,7 @@ describe('filter', () => {
   ])('matches a %s', async (field, query) => {
     await enterText('Store name or comment', query);
 
-    expect(listRowLabels(/店,/)).toEqual(['京都四条店, Thu, Dec 24, 4 stars, 抹茶ラテ']);
+    expect(listRowLabels(/店,/)).toEqual(['京都四条店, Thu, Dec 24, 2026, 4 stars, 抹茶ラテ']);
   });
 
   test('treats % as a literal character', async () => {

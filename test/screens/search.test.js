@@ -143,3 +143,13 @@ describe('By prefecture', () => {
     expect(listStoreNames()).toEqual(['富山運河公園店', '富山駅前店']);
   });
 });
+
+test('offers the closed stores when only they match', async () => {
+  const stores = [...buildStores('open', 1), ...buildStores('former', 1, { status: 'closed' })];
+  await renderSearch({ stores, visits: [] });
+  await enterText('Name or address', 'former');
+
+  await pressButton('Show 1 closed store');
+
+  expect(listStoreNames()).toEqual(['former-1店']);
+});

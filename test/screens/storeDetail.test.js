@@ -5,6 +5,7 @@ import {
   listRowLabels,
   openStoreDetail,
   pressButton,
+  pressMarker,
   queryButton,
   renderApp,
 } from '../support/renderApp';
@@ -111,4 +112,13 @@ test.each([
   expect(screen.queryAllByTestId('store-stamp', { includeHiddenElements: true })).toHaveLength(
     expectedCount
   );
+});
+
+test('shows only the date of a visit at 00:00', async () => {
+  await renderApp({ visits: [{ storeId: 'kyoto', visitedAt: '2024-02-29T15:00:00.000Z' }] });
+  await pressMarker('kyoto');
+
+  await pressButton('Details');
+
+  expect(screen.getByRole('button', { name: 'Mar 1, 2024, 4 stars' })).toBeOnTheScreen();
 });

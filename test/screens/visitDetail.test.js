@@ -59,7 +59,7 @@ describe('editing', () => {
     await pressButton('Save');
     await pressButton('Back');
 
-    expect(getButton('富山運河公園店, Thu, Dec 24, 2 stars, Canal view')).toBeOnTheScreen();
+    expect(getButton('富山運河公園店, Thu, Dec 24, 2026, 2 stars, Canal view')).toBeOnTheScreen();
   });
 
   test('deletes the files of a removed photo', async () => {

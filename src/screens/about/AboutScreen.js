@@ -10,7 +10,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import ScrollContent from '../../components/ScrollContent';
 import SectionLabel from '../../components/SectionLabel';
 import Wordmark from '../../components/Wordmark';
-import { SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../providers/AppContextProvider';
 
@@ -71,5 +71,5 @@ export default function AboutScreen() {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.lg },
-  logo: { width: 88, height: 88, borderRadius: 20 },
+  logo: { width: 88, height: 88, borderRadius: RADII.largeCard },
 });

@@ -1,17 +1,15 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { reportError } from '../../actions/diagnostics';
 import { createDraftPhoto, persistDraft } from '../../actions/drafts';
 import { MAX_PHOTO_COUNT } from '../../constants/limits';
 import { findPhotoDate } from '../../domain/photos/findPhotoDate';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppContext } from '../../providers/AppContextProvider';
 
 export function useDraftPhotos({ draft, setDraft, isRestored }) {
   const context = useAppContext();
   const { clock, photoPicker } = context.services;
-  const [isAdding, setIsAdding] = useState(false);
   const [error, setError] = useState(null);
-  // The second tap of a double tap can arrive before the next render.
-  const isAddingRef = useRef(false);
   const remainingCount = MAX_PHOTO_COUNT - draft.photos.length;
   const offeredDate = findPhotoDate(draft, clock.getNow());
 
@@ -29,10 +27,7 @@ export function useDraftPhotos({ draft, setDraft, isRestored }) {
     updatePhotos((photos) => [...photos, { ...photo, takenAt }]);
   }
 
-  async function addPhotos(openPicker) {
-    if (isAddingRef.current) return;
-    isAddingRef.current = true;
-    setIsAdding(true);
+  const [addPhotos, isAdding] = useExclusiveAction(async (openPicker) => {
     setError(null);
     try {
       // Android can destroy the activity while the picker is open.
@@ -44,11 +39,8 @@ export function useDraftPhotos({ draft, setDraft, isRestored }) {
       }
     } catch (pickerError) {
       showError(pickerError);
-    } finally {
-      isAddingRef.current = false;
-      setIsAdding(false);
     }
-  }
+  });
 
   const recoverPendingPhotos = useEffectEvent(() =>
     addPhotos(() => photoPicker.getPendingPhotos())

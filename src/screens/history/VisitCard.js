@@ -12,12 +12,12 @@ import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../providers/ThemeProvider';
 import { layout } from '../../styles/layout';
 
-function VisitCard({ visit }) {
+function VisitCard({ visit, isFromThisYear }) {
   const { t, formatDate, formatPrefecture } = useLocale();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const store = useStoreById(visit.storeId);
-  const date = formatDate(visit.visitedAt, 'weekdayDay');
+  const date = formatDate(visit.visitedAt, isFromThisYear ? 'weekdayDay' : 'weekdayDate');
   const labelParts = [store.name, date, t('units.stars', { count: visit.rating }), visit.comment];
 
   return (

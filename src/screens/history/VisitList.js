@@ -8,6 +8,7 @@ import VirtualList from '../../components/VirtualList';
 import { countVisitsByMonth } from '../../database/statisticsRepository';
 import { useLocale } from '../../hooks/useLocale';
 import { usePagedVisits } from '../../hooks/usePagedVisits';
+import { useToday } from '../../hooks/useToday';
 import { useVisitQuery } from '../../hooks/useVisitQuery';
 import BackupReminder from './BackupReminder';
 import VisitCard from './VisitCard';
@@ -33,6 +34,7 @@ function MonthHeading({ monthKey, isFiltered }) {
 export default function VisitList({ filter, onClearFilter }) {
   const { t } = useLocale();
   const { visits, hasFailed, retryQuery, loadNextPage } = usePagedVisits(filter);
+  const today = useToday();
   const isFiltered = filter.terms.length > 0;
 
   function renderVisit({ item: visit, index }) {
@@ -40,7 +42,7 @@ export default function VisitList({ filter, onClearFilter }) {
     return (
       <>
         {startsMonth && <MonthHeading monthKey={visit.monthKey} isFiltered={isFiltered} />}
-        <VisitCard visit={visit} />
+        <VisitCard visit={visit} isFromThisYear={visit.monthKey.startsWith(today.yearKey)} />
       </>
     );
   }

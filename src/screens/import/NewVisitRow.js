@@ -7,9 +7,9 @@ import { useLocale } from '../../hooks/useLocale';
 import { layout } from '../../styles/layout';
 
 export default function NewVisitRow({ row, ...edges }) {
-  const { formatDate } = useLocale();
+  const { formatVisitDate } = useLocale();
   const store = useStoreById(row.storeId);
-  const date = formatDate(row.visitedAt, row.hasTime ? 'dateTime' : 'date');
+  const date = formatVisitDate(row.visitedAt);
   return (
     <ListRow accessible {...edges}>
       <View style={layout.fill}>

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Touchable from '../../components/Touchable';
-import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../../constants/theme';
 import { sortByDistance, suggestNearestStore } from '../../domain/map/nearbyStores';
 import { useStatisticsByStoreId, useStores } from '../../hooks/useCatalog';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
@@ -59,7 +59,7 @@ export default function NearestStoreCard({ onShowStore }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md, paddingRight: SPACING.md, borderRadius: 20 },
+  card: { paddingVertical: SPACING.md, paddingRight: SPACING.md, borderRadius: RADII.largeCard },
   text: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center', gap: 2 },
   button: { minHeight: 46 },
 });

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import OptionSheet from '../../components/OptionSheet';
 import SearchField from '../../components/SearchField';
 import StoreList from '../../components/StoreList';
@@ -14,6 +12,7 @@ import { useStoreNavigation } from '../../hooks/useStoreNavigation';
 import { useStoreRows } from '../../hooks/useStoreRows';
 import { useSessionState } from '../../providers/AppContextProvider';
 import { layout } from '../../styles/layout';
+import NoStoreResults from './NoStoreResults';
 import StoreFilters from './StoreFilters';
 
 export default function StoreListTab({
@@ -59,9 +58,7 @@ export default function StoreListTab({
         resetKey={JSON.stringify([filters, sort])}
         onSelect={openStoreDetail}
         ListEmptyComponent={
-          <EmptyState icon="search" title={t('search.noResults')} body={t('search.noResultsHint')}>
-            <Button label={t('search.clearFilters')} onPress={onClearFilters} />
-          </EmptyState>
+          <NoStoreResults filters={filters} onChange={updateFilters} onClear={onClearFilters} />
         }
       />
       <OptionSheet

@@ -21,7 +21,7 @@ import { PHOTO_COLUMN_COUNT, useStoreDetailScreen } from './useStoreDetailScreen
 const OPAQUE_BAR_SCROLL_OFFSET = 56;
 
 export default function StoreDetailScreen({ route }) {
-  const { t, formatDate } = useLocale();
+  const { t, formatVisitDate } = useLocale();
   const [isScrolled, setIsScrolled] = useState(false);
   const { openCheckIn } = useStoreNavigation();
   const store = useStoreById(route.params.storeId);
@@ -52,7 +52,7 @@ export default function StoreDetailScreen({ route }) {
         return (
           <VisitRow
             visit={item.visit}
-            title={formatDate(item.visit.visitedAt, 'dateTime')}
+            title={formatVisitDate(item.visit.visitedAt)}
             subtitle={item.visit.comment}
           />
         );

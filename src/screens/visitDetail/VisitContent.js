@@ -36,7 +36,7 @@ function VisitPhotos({ visit, store }) {
 }
 
 export default function VisitContent({ visit }) {
-  const { t, formatDate, formatPrefecture } = useLocale();
+  const { t, formatDate, formatPrefecture, formatTimeAndDetail } = useLocale();
   const { openStoreDetail } = useStoreNavigation();
   const store = useStoreById(visit.storeId);
 
@@ -55,7 +55,7 @@ export default function VisitContent({ visit }) {
         <AppText variant="heading">{formatDate(visit.visitedAt, 'weekdayDate')}</AppText>
         <View style={[layout.wrappedRow, styles.details]}>
           <AppText variant="secondaryStrong" color="accent">
-            {`${formatDate(visit.visitedAt, 'time')} · ${t(`visit.sources.${visit.source}`)}`}
+            {formatTimeAndDetail(visit.visitedAt, t(`visit.sources.${visit.source}`))}
           </AppText>
           <RatingStars rating={visit.rating} size={20} />
         </View>

@@ -10,14 +10,14 @@ import MonthCalendar from './MonthCalendar';
 import { useCalendarTab } from './useCalendarTab';
 
 export default function CalendarTab() {
-  const { t, formatDate, formatPeriod, formatPrefecture } = useLocale();
+  const { t, formatPeriod, formatPrefecture, formatTimeAndDetail } = useLocale();
   const storesById = useStoresById();
   const { calendarProps, dayKey, dayVisitCount, visits, loadNextPage, hasFailed, retryQueries } =
     useCalendarTab();
 
   function renderVisit({ item: visit }) {
     const store = storesById.get(visit.storeId);
-    const subtitle = `${formatDate(visit.visitedAt, 'time')} · ${formatPrefecture(store.prefectureCode)}`;
+    const subtitle = formatTimeAndDetail(visit.visitedAt, formatPrefecture(store.prefectureCode));
     return <VisitRow visit={visit} title={store.name} subtitle={subtitle} />;
   }
 
