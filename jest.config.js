@@ -28,6 +28,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first transform of React Native is slow on a cold cache.
   testTimeout: 60_000,
+  // A worker's heap grows with each suite that loads React Native.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'logic',
