@@ -67,5 +67,5 @@ export async function createPreviewServices(scenarioName) {
   };
 
   if (createHistory) await seedHistory(services, createHistory);
-  return { ...services, ...createServices?.() };
+  return { ...services, ...createServices?.(services) };
 }

@@ -1,4 +1,5 @@
 import { AppError } from '../src/domain/errors/AppError';
+import { createFailingFileServices, createFailingQueryServices } from './fakes/failingServices';
 import { createFakeCatalogFeed } from './fakes/fakeCatalogFeed';
 import { createFakeLocation } from './fakes/fakeLocation';
 import { createFakeNetwork } from './fakes/fakeNetwork';
@@ -24,8 +25,8 @@ function createOfflineServices() {
 }
 
 /**
- * `createHistory(stores, now)` gives the visits of the first launch, and `createServices()` replaces
- * services. Only a scenario with `isPersistent` keeps its data across reloads.
+ * `createHistory(stores, now)` gives the visits of the first launch, and `createServices(services)`
+ * returns replacements. Only a scenario with `isPersistent` keeps its data across reloads.
  */
 export const SCENARIOS = {
   sample: { label: 'Sample history', isPersistent: true, createHistory: createSampleHistory },
@@ -52,6 +53,16 @@ export const SCENARIOS = {
     createServices: () => ({
       catalogFeed: createFakeCatalogFeed({ errorCode: 'http_status', delayMs: 2000 }),
     }),
+  },
+  'failing-files': {
+    label: 'Failing files and a partial feed',
+    createHistory: createSampleHistory,
+    createServices: createFailingFileServices,
+  },
+  'failing-queries': {
+    label: 'Slow, failing queries',
+    createHistory: createSampleHistory,
+    createServices: createFailingQueryServices,
   },
   denied: {
     label: 'Denied permissions',
